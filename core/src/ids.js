@@ -1,0 +1,15 @@
+import { v5 as uuidFromName } from "uuid";
+
+// Part of the stored format: changing it would duplicate answers and links.
+const NAMESPACE = "6f1c1f0e-5b0a-4c56-9a43-0d2f4f8f7a11";
+
+// Derived ids let two devices that create "the same" record offline meet in one.
+export const answerId = (viewingId, questionKey) =>
+  uuidFromName(`${viewingId}/${questionKey}`, NAMESPACE);
+
+export const linkId = (propertyId, contactId) =>
+  uuidFromName(`${propertyId}/${contactId}`, NAMESPACE);
+
+/** Names one account on one server, for its database and media folder. */
+export const accountKey = (serverUrl, userId) =>
+  uuidFromName(`${serverUrl}/${userId}`, NAMESPACE);

@@ -1,0 +1,179 @@
+import js from "@eslint/js";
+import react from "eslint-plugin-react";
+import reactHooks from "eslint-plugin-react-hooks";
+import globals from "globals";
+
+const LOCATION_MODULE = "app/src/services/device/location.js";
+// These run under Node too, in tests and benchmarks.
+const PORTABLE_SERVICES = "app/src/services/{api,storage,sync,uploads}/**";
+
+const ban = (regex, message) => ({ regex, message });
+const layers = (...names) =>
+  ban(
+    `(^|/)(${names.join("|")})(/|$)`,
+    "Imports point one way: see docs/architecture.md.",
+  );
+
+const noLocation = ban(
+  "^expo-location",
+  `Only ${LOCATION_MODULE} may learn the position.`,
+);
+const noHardware = ban(
+  "^expo-(av|background-fetch|camera|file-system|image-picker|mail-composer|media-library|network|sqlite|task-manager)",
+  "Reach the device through services/device.",
+);
+const noReact = ban(
+  "^(react|react-redux|@reduxjs/.*)$",
+  "Services know nothing of React or Redux.",
+);
+const noNative = ban(
+  "^(expo|react-native|@react-native)",
+  "Take the device as an argument.",
+);
+const noNode = ban("^node:", "This code runs on the phone.");
+const aboveServices = layers("components", "actions", "reducers");
+
+const imports = (files, ...patterns) => ({
+  files,
+  rules: { "no-restricted-imports": ["error", { patterns }] },
+});
+
+const missingOnHermes = [
+  ...["toSorted", "toReversed", "toSpliced", "formatToParts"].map(
+    (property) => ({ property }),
+  ),
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  ...[
+    "DisplayNames",
+    "ListFormat",
+    "Locale",
+    "PluralRules",
+    "RelativeTimeFormat",
+    "Segmenter",
+  ].map((property) => ({ object: "Intl", property })),
+].map((entry) => ({ ...entry, message: "Hermes lacks this." }));
+
+export default [
+  {
+    ignores: [
+      "app/dist",
+      "app/.expo",
+      "app/android",
+      "app/ios",
+      "data",
+      "test-results",
+    ],
+  },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ["error", "always", { null: "ignore" }],
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "prefer-const": "error",
+    },
+  },
+  {
+    ignores: ["app/src/**", "core/src/**"],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: [
+      "e2e/**",
+      "bench/**",
+      "scripts/screenshots.js",
+      "app/src/**/*.web.js",
+    ],
+    languageOptions: { globals: globals.browser },
+  },
+  { files: ["app/test/**"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["app/**/*.js", "bench/**/*.js"],
+    plugins: { react, "react-hooks": reactHooks },
+    languageOptions: {
+      parserOptions: { ecmaFeatures: { jsx: true } },
+      globals: {
+        ...globals["shared-node-browser"],
+        process: "readonly",
+        requestAnimationFrame: "readonly",
+        cancelAnimationFrame: "readonly",
+      },
+    },
+    rules: {
+      "react/jsx-key": "error",
+      "react/jsx-no-undef": "error",
+      "react/jsx-uses-vars": "error",
+      "react-hooks/exhaustive-deps": "error",
+      "react-hooks/rules-of-hooks": "error",
+    },
+  },
+  {
+    files: ["app/*.js", "app/src/**", "core/src/**"],
+    rules: {
+      "no-console": "error",
+      "no-restricted-properties": [
+        "error",
+        ...missingOnHermes,
+        { property: "geolocation", message: noLocation.message },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Property[key.name='signDisplay']",
+          message: "Hermes lacks this on iOS.",
+        },
+        {
+          selector:
+            ":matches(ImportExpression, CallExpression[callee.name='require']) > Literal[value=/^expo-location/]",
+          message: noLocation.message,
+        },
+      ],
+    },
+  },
+
+  imports(["core/src/**"], noNode, noReact, noNative, layers("app", "server")),
+  imports(
+    ["server/**"],
+    ban(
+      "(^|/)app/src/",
+      "The server shares code with the app only through core.",
+    ),
+  ),
+  imports(["app/*.js"], noLocation, noHardware),
+  imports(
+    ["app/src/components/**"],
+    noLocation,
+    noHardware,
+    layers("services"),
+  ),
+  imports(
+    ["app/src/components/Common/**"],
+    noLocation,
+    layers("services"),
+    ban("^\\.\\./[A-Z]", "Common is below the areas."),
+  ),
+  imports(["app/src/actions/**"], noLocation, noHardware, layers("components")),
+  imports(
+    ["app/src/reducers/**"],
+    noLocation,
+    noHardware,
+    layers("components", "actions", "services"),
+  ),
+  imports(
+    ["app/src/services/**"],
+    noLocation,
+    noHardware,
+    noReact,
+    aboveServices,
+  ),
+  imports(
+    [PORTABLE_SERVICES],
+    noNode,
+    noNative,
+    noReact,
+    aboveServices,
+    layers("device"),
+  ),
+  imports(["app/src/services/device/**"], noLocation, noReact, aboveServices),
+  imports([LOCATION_MODULE], noReact, aboveServices),
+];
