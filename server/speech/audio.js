@@ -1,0 +1,118 @@
+import { createReadStream } from "node:fs";
+import libsamplerate from "@alexanderolsen/libsamplerate-js";
+import decode from "@audio/decode";
+import { decoder as createAacDecoder } from "@audio/decode-aac";
+import {
+  EncodedPacketSink,
+  FilePathSource,
+  Input,
+  MATROSKA,
+  MP3,
+  MP4,
+  OGG,
+  QTFF,
+  WAVE,
+  WEBM,
+} from "mediabunny";
+import { LIMITS } from "#core";
+
+export const SAMPLE_RATE = 16_000;
+
+// A recorder that is stopped at the limit runs a little past it.
+const MAX_SECONDS = LIMITS.voiceMs / 1000 + 5;
+// Decoders skip what they cannot read. A file that yields less than this share of its length is damaged.
+const MIN_READABLE_SHARE = 0.25;
+const CHUNK_BYTES = 16 * 1024;
+
+const DECODER_NAMES = new Map([
+  [MP4, "m4a"],
+  [QTFF, "m4a"],
+  [WEBM, "webm"],
+  [MATROSKA, "webm"],
+  [WAVE, "wav"],
+  [OGG, "oga"],
+  [MP3, "mp3"],
+]);
+
+class TooLongError extends Error {
+  message = `The voice note is longer than ${LIMITS.voiceMs / 60_000} minutes.`;
+}
+
+/** A voice note as Whisper takes it: mono at 16 kHz. The format is told from the bytes. */
+export async function readAudio(filePath) {
+  const input = new Input({
+    source: new FilePathSource(filePath),
+    formats: [...DECODER_NAMES.keys()],
+  });
+  try {
+    const track = await input.getPrimaryAudioTrack();
+    if (!track) throw new Error("It has no audio track.");
+    const seconds =
+      (await track.computeDuration()) - (await track.getFirstTimestamp());
+    if (seconds > MAX_SECONDS) throw new TooLongError();
+
+    const samples = await resample(await decodeTrack(track, filePath));
+    if (samples.length < (seconds - 1) * SAMPLE_RATE * MIN_READABLE_SHARE)
+      throw new Error("Most of its sound is damaged.");
+    return samples;
+  } catch (cause) {
+    if (cause instanceof TooLongError) throw cause;
+    throw new Error(`The voice note cannot be read. ${cause.message}`, {
+      cause,
+    });
+  } finally {
+    input.dispose();
+  }
+}
+
+async function decodeTrack(track, filePath) {
+  const codec = await track.getCodec();
+  if (codec === "aac") return decodeAac(track);
+  const format = await track.input.getFormat();
+  return decode(
+    createReadStream(filePath, { highWaterMark: CHUNK_BYTES }),
+    format === OGG && codec === "opus" ? "opus" : DECODER_NAMES.get(format),
+  );
+}
+
+// Phones put the index last. Streamed such a file, the decoder would unpack all of it at once.
+async function* decodeAac(track) {
+  const { description } = await track.getDecoderConfig();
+  const decoder = await createAacDecoder({ asc: description });
+  try {
+    for await (const { data } of new EncodedPacketSink(track).packets()) {
+      const piece = decoder.decode(data);
+      if (piece.channelData.length > 0) yield piece;
+    }
+  } finally {
+    decoder.free();
+  }
+}
+
+async function resample(pieces) {
+  // Pages that stay unwritten take no memory.
+  const samples = new Float32Array(MAX_SECONDS * SAMPLE_RATE);
+  let length = 0;
+  let converter;
+  try {
+    for await (const { channelData, sampleRate } of pieces) {
+      converter ??= await libsamplerate.create(1, sampleRate, SAMPLE_RATE);
+      const piece = converter.full(mixDown(channelData));
+      // The length that the file declares may be wrong.
+      if (length + piece.length > samples.length) throw new TooLongError();
+      samples.set(piece, length);
+      length += piece.length;
+    }
+  } finally {
+    converter?.destroy();
+  }
+  return samples.subarray(0, length);
+}
+
+function mixDown(channels) {
+  const mono = new Float32Array(channels[0].length);
+  for (const channel of channels)
+    for (let i = 0; i < mono.length; i++)
+      mono[i] += channel[i] / channels.length;
+  return mono;
+}

@@ -1,0 +1,102 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import {
+  AutoFeatureExtractor,
+  AutoTokenizer,
+  env,
+  softmax,
+} from "@huggingface/transformers";
+import { SAMPLE_RATE } from "./audio.js";
+import { loadNetwork } from "./network.js";
+
+env.allowRemoteModels = false;
+env.useFSCache = false;
+
+// Footsteps score near Whisper's usual threshold, but sound like no language in particular.
+const NO_SPEECH = 0.6;
+const NO_SPEECH_WHEN_UNSURE = 0.4;
+const SURE_OF_LANGUAGE = 0.8;
+const PROMPT_TOKENS = 4;
+const TOKENS_PER_SECOND = 15;
+
+/**
+ * Loads a multilingual Whisper model. Decoding is ours because the library's assumes English,
+ * invents text on silence, and would run the encoder again to learn either.
+ */
+export async function loadWhisper(directory) {
+  const readJson = async (file) =>
+    JSON.parse(await readFile(path.join(directory, file), "utf8"));
+  const config = await readJson("config.json");
+  const tokens = await readJson("generation_config.json");
+  if (!tokens.is_multilingual)
+    throw new Error(`${directory} is not a multilingual Whisper model.`);
+  const languages = Object.values(tokens.lang_to_id);
+  const noSpeechToken = tokens.no_timestamps_token_id - 1;
+
+  const encode = await loadNetwork(directory, config);
+  const tokenizer = await AutoTokenizer.from_pretrained(directory);
+  const spectrogram = await AutoFeatureExtractor.from_pretrained(directory);
+
+  function recognise(scores) {
+    const shares = softmax(languages.map((token) => scores[token]));
+    const best = indexOfMax(shares);
+    const sure = shares[best] >= SURE_OF_LANGUAGE;
+    const noSpeech = softmax(scores)[noSpeechToken];
+    const isSpeech = noSpeech <= (sure ? NO_SPEECH : NO_SPEECH_WHEN_UNSURE);
+    return { isSpeech, sure, likeliest: languages[best] };
+  }
+
+  async function write(scoresAfter, maxTokens) {
+    const written = [];
+    let token = tokens.no_timestamps_token_id;
+    while (written.length < maxTokens) {
+      // Control tokens and timestamps follow the end-of-text token in the vocabulary.
+      const scores = (await scoresAfter(token)).subarray(
+        0,
+        tokens.eos_token_id + 1,
+      );
+      for (const banned of tokens.suppress_tokens) scores[banned] = -Infinity;
+      if (written.length === 0)
+        for (const banned of tokens.begin_suppress_tokens)
+          scores[banned] = -Infinity;
+      token = indexOfMax(scores);
+      if (token === tokens.eos_token_id) return { written, finished: true };
+      written.push(token);
+    }
+    return { written, finished: false };
+  }
+
+  return {
+    /**
+     * The text of at most 30 s of sound, and its `language`. Passed back with the next stretch,
+     * that settles cases of doubt. `finished` is false when the text had to be cut off.
+     */
+    async listen(samples, { language: previous }) {
+      const { input_features } = await spectrogram(samples);
+      const scoresAfter = await encode(input_features);
+
+      const opening = await scoresAfter(tokens.decoder_start_token_id);
+      const { isSpeech, sure, likeliest } = recognise(opening);
+      if (!isSpeech) return { text: "", finished: true, language: previous };
+      const language = sure ? likeliest : (previous ?? likeliest);
+      await scoresAfter(language);
+      await scoresAfter(tokens.task_to_id.transcribe);
+
+      const { written, finished } = await write(
+        scoresAfter,
+        Math.min(
+          config.max_target_positions - PROMPT_TOKENS,
+          (samples.length / SAMPLE_RATE + 1) * TOKENS_PER_SECOND,
+        ),
+      );
+      return { text: tokenizer.decode(written).trim(), finished, language };
+    },
+  };
+}
+
+function indexOfMax(values) {
+  let best = 0;
+  for (let i = 1; i < values.length; i++)
+    if (values[i] > values[best]) best = i;
+  return best;
+}
