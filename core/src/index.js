@@ -1,13 +1,21 @@
+export * from "./assumptions.js";
+export * from "./boardOrder.js";
+export * from "./calculate.js";
+export * from "./countries.js";
 export {
   email as emailSchema,
   fieldErrors,
   id as idSchema,
 } from "./fieldTypes.js";
+export * from "./formats.js";
 export * from "./ids.js";
 export * from "./limits.js";
 export * from "./merge.js";
 export * from "./ops.js";
 export * from "./ownership.js";
 export * from "./position.js";
+export * from "./rentRoll.js";
 export * from "./schemas.js";
+export * from "./search.js";
+export * from "./typedNumbers.js";
 export * from "./vocabulary.js";

@@ -74,8 +74,10 @@ function positionWins(device, merged) {
   const [deviceOnSite, keptOnSite] = [device, merged].map(
     (side) => side.precision === "onSite",
   );
-  const bothLocated = device.lat != null && merged.lat != null;
-  if (bothLocated && deviceOnSite !== keptOnSite) return deviceOnSite;
+  const neitherCleared = [device, merged].every(
+    (side) => (side.lat ?? side.locatedAddress) != null,
+  );
+  if (neitherCleared && deviceOnSite !== keptOnSite) return deviceOnSite;
 
   return isNewer(device, merged, "position");
 }

@@ -37,3 +37,12 @@ export function formatAddress({ street, number, postcode, city }) {
   const join = (parts, separator) => parts.filter(Boolean).join(separator);
   return join([join([street, number], " "), join([postcode, city], " ")], ", ");
 }
+
+export const hasAddress = ({ street, postcode, city }) =>
+  Boolean(street || postcode || city);
+
+/** A lookup that finds nothing stores its `locatedAddress` too, so that it is not repeated. */
+export const awaitsLookup = (property) =>
+  hasAddress(property) &&
+  !positionOf(property) &&
+  property.locatedAddress !== addressKey(property);

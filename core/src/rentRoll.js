@@ -1,0 +1,47 @@
+import { fromCents } from "./cents.js";
+
+export const RENT_FIELDS = { current: "currentRent", target: "targetRent" };
+
+/** A blank target keeps the current rent; a typed 0 is 0. */
+export const rentOf = (unit, scenario) =>
+  (scenario === "target" ? unit.targetRent : null) ?? unit.currentRent ?? 0;
+
+/** Rent per m², or null without an area. */
+export const rentPerArea = (rent, area) => (area > 0 ? rent / area : null);
+
+// Rents and areas have two decimals, so their hundredths add up exactly.
+const sum = (units, valueOf) =>
+  fromCents(
+    units.reduce((total, unit) => total + Math.round(valueOf(unit) * 100), 0),
+  );
+
+export const totalRent = (units, scenario) =>
+  sum(units, (unit) => rentOf(unit, scenario));
+
+export const totalArea = (units) => sum(units, (unit) => unit.area ?? 0);
+
+const digitsPadded = (label) =>
+  label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+
+/** "Flat 2" before "Flat 10". */
+export function inLabelOrder(units) {
+  const compare = (a, b) => (a < b ? -1 : Number(a > b));
+  return units
+    .map((unit) => ({ unit, key: digitsPadded(unit.label) + unit.id }))
+    .sort((a, b) => compare(a.key, b.key))
+    .map(({ unit }) => unit);
+}
+
+/** Counts on from the label before: "Flat 09" gives "Flat 10". Skips labels in use. */
+export function nextUnitLabel(
+  units,
+  previousLabel = inLabelOrder(units).at(-1)?.label,
+) {
+  const taken = new Set(units.map((unit) => unit.label));
+  const numbered = /^(.*?)(\d{1,9})$/.exec(previousLabel ?? "");
+  const [, stem, digits] = numbered ?? [null, "Unit ", String(units.length)];
+  for (let number = Number(digits) + 1; ; number += 1) {
+    const label = stem + String(number).padStart(digits.length, "0");
+    if (!taken.has(label)) return label;
+  }
+}
