@@ -5,7 +5,8 @@ import globals from "globals";
 
 const LOCATION_MODULE = "app/src/services/device/location.js";
 // These run under Node too, in tests and benchmarks.
-const PORTABLE_SERVICES = "app/src/services/{api,storage,sync,uploads}/**";
+const PORTABLE_SERVICES =
+  "app/src/services/{workspace.js,{api,storage,sync,uploads}/**}";
 
 const ban = (regex, message) => ({ regex, message });
 const layers = (...names) =>

@@ -1,0 +1,67 @@
+// The client interface. A transport carries its requests: HTTP, or the in-memory fake.
+// `transport({ method, path, query, json, headers })` gives `{ status, headers, body }`.
+import { REPLIES, readReply, unexpectedReply } from "./replies.js";
+import { createSignedCalls } from "./signedCalls.js";
+
+const markHeader = (mark) =>
+  mark == null ? {} : { "x-sync-mark": String(mark) };
+
+/** Every method rejects with an ApiError. The first three need no `credentials`. */
+export function createClient({ transport, credentials }) {
+  const call = createSignedCalls({ transport, credentials });
+  const post = async (path, json, schema) =>
+    readReply(await transport({ method: "POST", path, json }), schema);
+
+  return {
+    register: (form) => post("/auth/register", form, REPLIES.tokens),
+    login: (form) => post("/auth/login", form, REPLIES.tokens),
+    logout: (refreshToken) => post("/auth/logout", { refreshToken }),
+
+    deleteAccount: () => call({ method: "DELETE", path: "/account" }),
+
+    async push(ops, mark) {
+      const request = {
+        method: "POST",
+        path: "/sync/push",
+        json: { ops },
+        headers: markHeader(mark),
+      };
+      const reply = await call(request, REPLIES.push);
+      if (ops.some((op, index) => reply.results[index]?.id !== op.id))
+        throw unexpectedReply(200);
+      return reply;
+    },
+
+    pull: ({ since, limit, mark }) =>
+      call(
+        {
+          method: "GET",
+          path: "/sync/pull",
+          query: { since, limit },
+          headers: markHeader(mark),
+        },
+        REPLIES.pull,
+      ),
+
+    geocode: (address) =>
+      call(
+        { method: "POST", path: "/geocode", json: address },
+        REPLIES.position,
+      ),
+
+    mapLinks: ({ lat, lng }) =>
+      call({ method: "GET", path: "/map", query: { lat, lng } }, REPLIES.map),
+
+    transcribe: (mediaId) =>
+      call(
+        { method: "POST", path: `/media/${mediaId}/transcribe` },
+        REPLIES.transcript,
+      ),
+
+    transcript: (mediaId) =>
+      call(
+        { method: "GET", path: `/media/${mediaId}/transcript` },
+        REPLIES.transcript,
+      ),
+  };
+}

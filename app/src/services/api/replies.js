@@ -1,0 +1,85 @@
+// What each reply must look like. A Wi-Fi login page answers 200 too.
+import { z } from "zod";
+import { ApiError } from "./ApiError.js";
+
+const isRecord = (record) =>
+  typeof record?.entity === "string" &&
+  typeof record.id === "string" &&
+  typeof record.updatedAt === "string" &&
+  record.changedAt?.constructor === Object;
+
+const mark = z.union([z.string(), z.number()]).nullish();
+const webUrl = z.string().regex(/^https?:\/\//);
+
+export const REPLIES = {
+  tokens: z.object({
+    token: z.string(),
+    refreshToken: z.string(),
+    user: z.object({
+      id: z.string(),
+      email: z.string(),
+      createdAt: z.string(),
+    }),
+  }),
+  push: z.object({
+    results: z.array(
+      z.object({
+        id: z.string().nullish(),
+        status: z.number(),
+        error: z.looseObject({ message: z.string() }).optional(),
+      }),
+    ),
+    mark,
+  }),
+  pull: z.object({
+    records: z.array(z.custom(isRecord)),
+    nextSince: z.string(),
+    hasMore: z.boolean(),
+    mark,
+  }),
+  position: z.object({
+    lat: z.number(),
+    lng: z.number(),
+    placeId: z.string(),
+    placeName: z.string(),
+    precision: z.enum(["house", "street", "postcode", "town"]),
+  }),
+  map: z.object({ staticMapUrl: webUrl.nullable(), streetViewUrl: webUrl }),
+  transcript: z.object({
+    state: z.enum(["none", "pending", "done", "failed"]),
+    text: z.string().nullable(),
+  }),
+};
+
+const refusalSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+
+export function unexpectedReply(status) {
+  const message =
+    status >= 400
+      ? `The server answered with error ${status}.`
+      : "Something other than your server answered, perhaps a Wi-Fi login page.";
+  return new ApiError("unexpected_reply", message, { status });
+}
+
+function refusalOf({ status, headers, body }) {
+  const { code, message, fields } =
+    refusalSchema.safeParse(body).data?.error ?? unexpectedReply(status);
+  const retryAfterMs = Number(headers["retry-after"]) * 1000 || undefined;
+  return new ApiError(code, message, { status, fields, retryAfterMs });
+}
+
+/** The checked body of a reply. Without a schema, the reply must be a 204. */
+export function readReply(reply, schema) {
+  if (reply.status < 200 || reply.status > 299) throw refusalOf(reply);
+  if (!schema && reply.status === 204) return undefined;
+
+  const body = schema?.safeParse(reply.body);
+  if (!body?.success) throw unexpectedReply(reply.status);
+  return body.data;
+}

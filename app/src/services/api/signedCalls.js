@@ -1,0 +1,57 @@
+import { ApiError } from "./ApiError.js";
+import { REPLIES, readReply } from "./replies.js";
+
+// A 401 in another shape comes from a proxy or a login page, and says nothing about the token.
+const isRejectedToken = (error) =>
+  error.status === 401 && error.code !== "unexpected_reply";
+
+/**
+ * Gives `call(request, schema)`, which sends the bearer token and refreshes it once on a 401.
+ * `credentials` is `{ tokens(), renewed(tokens), expired() }`.
+ */
+export function createSignedCalls({ transport, credentials }) {
+  let refreshing = null;
+
+  async function refresh() {
+    const json = { refreshToken: credentials.tokens().refreshToken };
+    const reply = await transport({
+      method: "POST",
+      path: "/auth/refresh",
+      json,
+    });
+    const { token, refreshToken } = readReply(reply, REPLIES.tokens);
+    await credentials.renewed({ token, refreshToken });
+  }
+
+  // Calls that fail together, or with a token that is already replaced, share one refresh.
+  async function replaceToken(rejected) {
+    if (credentials.tokens().token !== rejected) return;
+    refreshing ??= refresh().finally(() => (refreshing = null));
+    await refreshing;
+  }
+
+  return async function call(request, schema) {
+    const send = async (token) => {
+      const headers = { ...request.headers, authorization: `Bearer ${token}` };
+      return readReply(await transport({ ...request, headers }), schema);
+    };
+
+    const { token } = credentials.tokens();
+    try {
+      return await send(token);
+    } catch (error) {
+      if (!isRejectedToken(error)) throw error;
+    }
+
+    try {
+      await replaceToken(token);
+      return await send(credentials.tokens().token);
+    } catch (error) {
+      if (!isRejectedToken(error)) throw error;
+      credentials.expired();
+      throw new ApiError("signed_out", "Your sign-in has expired.", {
+        status: 401,
+      });
+    }
+  };
+}

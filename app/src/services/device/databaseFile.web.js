@@ -1,0 +1,45 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+
+const LOCK_WAIT_MS = 1500;
+
+let tabClaim;
+
+// The browser lets one tab at a time hold the database files. After a reload, the lock of the
+// page before takes a moment to go.
+function claimForThisTab() {
+  if (!window.isSecureContext) {
+    throw new Error(
+      "Browsers store data only for https addresses and for localhost. Open the app over https.",
+    );
+  }
+  tabClaim ??= new Promise((resolve, reject) => {
+    const holdForever = () => new Promise(() => resolve());
+    navigator.locks
+      .request(
+        "database",
+        { signal: AbortSignal.timeout(LOCK_WAIT_MS) },
+        holdForever,
+      )
+      .catch(() => {
+        tabClaim = null;
+        reject(
+          new Error(
+            "The app is open in another tab. Close that tab, then try again.",
+          ),
+        );
+      });
+  });
+  return tabClaim;
+}
+
+export async function openDatabaseFile(name) {
+  await claimForThisTab();
+  // Asks the browser not to evict unsent work when the disk runs low.
+  navigator.storage.persist();
+  return openDatabaseAsync(`${name}.db`);
+}
+
+export async function deleteDatabaseFile(name) {
+  await claimForThisTab();
+  await deleteDatabaseAsync(`${name}.db`);
+}

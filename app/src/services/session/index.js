@@ -1,0 +1,135 @@
+// Who uses the app now, and their open workspace. Screens and the background task share it.
+import EventEmitter from "eventemitter3";
+import pLimit from "p-limit";
+import { createClient } from "../api/client";
+import { demoClient } from "../api/demoClient";
+import { createHttpTransport } from "../api/httpTransport";
+import {
+  DEMO_WORKSPACE,
+  openDeviceWorkspace,
+  wipeDeviceWorkspace,
+  workspaceNameOf,
+} from "./deviceWorkspace";
+import {
+  loadSavedSession,
+  saveSession,
+  savedSession,
+  serverUrl,
+} from "./savedSession";
+
+/** Emits "expired" when the server no longer accepts the sign-in. */
+export const sessionEvents = new EventEmitter();
+
+const inTurn = pLimit(1);
+let workspace = null;
+
+/** The open workspace, or null on Welcome. Hold on to it across an `await`. */
+export const currentWorkspace = () => workspace;
+
+const clientFor = (url, credentials) =>
+  createClient({
+    transport: createHttpTransport({ serverUrl: url }),
+    credentials,
+  });
+
+// Bound to one sign-in, so that a call still under way after a switch cannot act for the next.
+function credentialsOf(signedIn) {
+  let account = signedIn;
+  const isCurrent = () => savedSession().account === account;
+  return {
+    tokens: () => account,
+    async renewed(tokens) {
+      const wasCurrent = isCurrent();
+      account = { ...account, ...tokens };
+      if (wasCurrent) await saveSession({ account });
+    },
+    expired: () => isCurrent() && sessionEvents.emit("expired"),
+  };
+}
+
+function openSavedWorkspace({ account, inDemo }) {
+  if (!account)
+    return inDemo ? openDeviceWorkspace(DEMO_WORKSPACE, demoClient) : null;
+  const client = clientFor(account.serverUrl, credentialsOf(account));
+  return openDeviceWorkspace(workspaceNameOf(account), client);
+}
+
+export async function closeWorkspace() {
+  const closing = workspace;
+  workspace = null;
+  await closing?.close();
+}
+
+async function reopen() {
+  await closeWorkspace();
+  for (const name of savedSession().toWipe) await wipeDeviceWorkspace(name);
+  await saveSession({ toWipe: [] });
+  workspace = await openSavedWorkspace(savedSession());
+}
+
+const switchTo = (changes) =>
+  inTurn(async () => {
+    await saveSession({ account: null, inDemo: false, ...changes });
+    await reopen();
+  });
+
+/** Opens what was open last time. It needs no network, and does nothing when that is open. */
+export const restoreSession = () =>
+  inTurn(async () => {
+    if (workspace) return;
+    await loadSavedSession();
+    await reopen();
+  });
+
+/** What screens may know: no tokens. */
+export function describeSession() {
+  const { account, inDemo, hasSandbox } = savedSession();
+  const user = account?.user ?? null;
+  return {
+    user,
+    inDemo,
+    hasSandbox,
+    serverUrl: account?.serverUrl ?? serverUrl(),
+  };
+}
+
+export const chooseServer = (chosenServerUrl) =>
+  saveSession({ chosenServerUrl });
+
+export async function signIn(form) {
+  const url = serverUrl();
+  const tokens = await clientFor(url).login(form);
+  await switchTo({ account: { serverUrl: url, ...tokens } });
+}
+
+/** Wipes the demo's sandbox, but only once the account exists. */
+export async function register(form) {
+  const url = serverUrl();
+  const tokens = await clientFor(url).register(form);
+  const toWipe = savedSession().hasSandbox ? [DEMO_WORKSPACE] : [];
+  await switchTo({
+    account: { serverUrl: url, ...tokens },
+    hasSandbox: false,
+    toWipe,
+  });
+}
+
+export const enterDemo = () => switchTo({ inDemo: true, hasSandbox: true });
+
+/** Keeps the workspace on the device, unsent work included, for the next sign-in. */
+export async function signOut() {
+  const { account } = savedSession();
+  // Signing out must work offline; the device forgets the token either way.
+  if (account)
+    clientFor(account.serverUrl)
+      .logout(account.refreshToken)
+      .catch(() => {});
+  await switchTo({});
+}
+
+/** Removes the account from the server, and only then from this device. */
+export async function deleteAccount() {
+  const { client, name } = workspace;
+  await client.deleteAccount();
+  await switchTo({ toWipe: [name] });
+}

@@ -1,0 +1,32 @@
+// What outlives a restart, in async-storage.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { defaultServerUrl } from "../device/defaultServer";
+
+const KEY = "session/1";
+
+const FRESH_INSTALL = {
+  /** The address that the person entered, if any. */
+  chosenServerUrl: null,
+  /** `{ serverUrl, user, token, refreshToken }` while signed in. */
+  account: null,
+  inDemo: false,
+  /** A sandbox stays on the device after the demo is left, until registering wipes it. */
+  hasSandbox: false,
+  /** Workspaces whose removal has begun. A start finishes what a kill cut short. */
+  toWipe: [],
+};
+
+let saved = FRESH_INSTALL;
+
+export async function loadSavedSession() {
+  saved = { ...FRESH_INSTALL, ...JSON.parse(await AsyncStorage.getItem(KEY)) };
+}
+
+export const savedSession = () => saved;
+
+export const serverUrl = () => saved.chosenServerUrl ?? defaultServerUrl;
+
+export function saveSession(changes) {
+  saved = { ...saved, ...changes };
+  return AsyncStorage.setItem(KEY, JSON.stringify(saved));
+}

@@ -1,0 +1,50 @@
+import pLimit from "p-limit";
+import { MIGRATIONS } from "./migrations.js";
+
+async function inTransaction(sql, work) {
+  await sql.execAsync("BEGIN IMMEDIATE");
+  try {
+    const result = await work(sql);
+    await sql.execAsync("COMMIT");
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and the first error is the one to show.
+    await sql.execAsync("ROLLBACK").catch(() => {});
+    throw error;
+  }
+}
+
+async function migrate(sql, migrations) {
+  const { user_version: version } = await sql.getFirstAsync(
+    "PRAGMA user_version",
+  );
+  if (version > migrations.length) {
+    throw new Error(
+      "This data was saved by a newer version of the app. Update the app.",
+    );
+  }
+  for (let next = version; next < migrations.length; next += 1) {
+    await inTransaction(sql, () =>
+      sql.execAsync(`${migrations[next]}; PRAGMA user_version = ${next + 1}`),
+    );
+  }
+}
+
+/**
+ * Wraps an expo-sqlite connection. Overlapping transactions on one connection break each other,
+ * so all work goes through one queue; `work` gets the connection and must not queue more.
+ */
+export async function openDatabase(sql, migrations = MIGRATIONS) {
+  await sql.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  await migrate(sql, migrations);
+  const { id } = await sql.getFirstAsync("SELECT id FROM identity");
+  const inTurn = pLimit(1);
+
+  return {
+    /** Differs for each database file, also for one that was deleted and made again. */
+    id,
+    read: (work) => inTurn(() => work(sql)),
+    transact: (work) => inTurn(() => inTransaction(sql, work)),
+    close: () => inTurn(() => sql.closeAsync()),
+  };
+}

@@ -1,0 +1,29 @@
+// Step n takes a database from version n - 1 to n. Add steps; never change a released one.
+export const MIGRATIONS = [
+  `
+  CREATE TABLE records (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    parentId TEXT,
+    deleted INTEGER NOT NULL,
+    fields TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    changedAt TEXT NOT NULL,
+    PRIMARY KEY (entity, id)
+  );
+  CREATE INDEX records_by_parent ON records (entity, parentId);
+
+  CREATE TABLE outbox (
+    position INTEGER PRIMARY KEY AUTOINCREMENT,
+    opId TEXT NOT NULL,
+    entity TEXT NOT NULL,
+    recordId TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    refusal TEXT,
+    UNIQUE (recordId, entity)
+  );
+
+  CREATE TABLE identity (id TEXT NOT NULL);
+  INSERT INTO identity VALUES (lower(hex(randomblob(16))));
+  `,
+];

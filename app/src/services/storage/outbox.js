@@ -1,0 +1,114 @@
+// The SyncOps that wait for the server: at most one for each record. An op always carries its
+// whole record, so the payload is read from the records table when the op is sent.
+import { v4 as newId } from "uuid";
+import { RECORD_JSON, selectJson } from "./recordTable.js";
+
+const WITH_RECORDS = `outbox CROSS JOIN records ON records.entity = outbox.entity AND records.id = recordId`;
+
+/** Queues an op for each `{ entity, id }`. It replaces a waiting or failed one under a new id. */
+export function queueOps(sql, targets, now) {
+  return sql.runAsync(
+    `REPLACE INTO outbox (opId, entity, recordId, createdAt)
+     SELECT value ->> 0, value ->> 1, value ->> 2, ? FROM json_each(?)`,
+    [
+      new Date(now).toISOString(),
+      JSON.stringify(targets.map(({ entity, id }) => [newId(), entity, id])),
+    ],
+  );
+}
+
+/** Those of the records with these ids that have an op, as `{ entity, id }`. */
+export function withOps(sql, recordIds) {
+  return sql.getAllAsync(
+    "SELECT entity, recordId AS id FROM outbox WHERE recordId IN (SELECT value FROM json_each(?))",
+    [JSON.stringify(recordIds)],
+  );
+}
+
+function selectWaiting(sql, { after, maxOps, maxBytes }) {
+  return selectJson(
+    sql,
+    `SELECT json FROM (
+       SELECT json, sum(length(CAST(json AS BLOB)) + 1) OVER earlier AS bytes, row_number() OVER earlier AS place
+       FROM (
+         SELECT position, '{"position":' || position || ',"id":"' || opId || '","entity":"' || outbox.entity
+           || '","recordId":"' || recordId || '","op":"' || iif(deleted, 'delete', 'upsert')
+           || '","createdAt":"' || createdAt || '","payload":' || ${RECORD_JSON} || '}' AS json
+         FROM ${WITH_RECORDS} WHERE position > ? AND refusal IS NULL ORDER BY position LIMIT ?
+       ) WINDOW earlier AS (ORDER BY position)
+     ) WHERE bytes <= ? OR place = 1`,
+    [after, maxOps, maxBytes],
+  );
+}
+
+export function createOutbox({ database, clock }) {
+  return {
+    /** The next waiting ops behind position `after`, oldest first, and the last one's position. */
+    async nextBatch(limits) {
+      const rows = await database.read((sql) => selectWaiting(sql, limits));
+      return {
+        ops: rows.map(({ position, ...op }) => op),
+        last: rows.at(-1)?.position,
+      };
+    },
+
+    /** Removes accepted ops and marks refused ones. An op that was replaced meanwhile stays. */
+    settle(ops, results) {
+      const outcomes = ops.map(({ id, recordId }, index) => {
+        const { status, error } = results[index];
+        return [
+          id,
+          recordId,
+          status === 200 ? null : (error?.message ?? `Refused (${status})`),
+        ];
+      });
+      return database.transact(async (sql) => {
+        await sql.runAsync(
+          `DELETE FROM outbox WHERE (recordId, opId) IN
+           (SELECT value ->> 1, value ->> 0 FROM json_each(?) WHERE value ->> 2 IS NULL)`,
+          [JSON.stringify(outcomes)],
+        );
+        for (const [opId, recordId, refusal] of outcomes.filter(
+          ([, , refusal]) => refusal,
+        )) {
+          await sql.runAsync(
+            "UPDATE outbox SET refusal = ? WHERE recordId = ? AND opId = ?",
+            [refusal, recordId, opId],
+          );
+        }
+      });
+    },
+
+    counts: () =>
+      database.read((sql) =>
+        sql.getFirstAsync(
+          "SELECT count(*) - count(refusal) AS pending, count(refusal) AS failed FROM outbox",
+        ),
+      ),
+
+    /** The refused ops, as `{ id, entity, reason, record }`. */
+    failed: () =>
+      database.read((sql) =>
+        selectJson(
+          sql,
+          `SELECT json_object('id', opId, 'entity', outbox.entity, 'reason', refusal, 'record', json(fields)) AS json
+           FROM ${WITH_RECORDS} WHERE refusal IS NOT NULL ORDER BY position`,
+        ),
+      ),
+
+    retry: (opId) =>
+      database.transact((sql) =>
+        sql.runAsync("UPDATE outbox SET refusal = NULL WHERE opId = ?", [opId]),
+      ),
+
+    /** For a server that was restored from a backup. */
+    queueEverything: () =>
+      database.transact(async (sql) =>
+        queueOps(
+          sql,
+          await sql.getAllAsync("SELECT entity, id FROM records"),
+          clock.now(),
+        ),
+      ),
+  };
+}

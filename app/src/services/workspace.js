@@ -1,0 +1,39 @@
+import { openDatabase } from "./storage/database.js";
+import { createOutbox } from "./storage/outbox.js";
+import { createRecords } from "./storage/records.js";
+import { openCursor } from "./sync/cursor.js";
+import { createSync } from "./sync/index.js";
+
+/**
+ * All that belongs to one account, or to the demo, on this device. It takes the device as
+ * arguments, so tests and benchmarks run it under Node. In the demo, `sync` is null.
+ */
+export async function openWorkspace({
+  connection,
+  client,
+  keyValues,
+  clock,
+  demo = false,
+}) {
+  const database = await openDatabase(connection);
+  const records = createRecords({ database, clock });
+  const outbox = createOutbox({ database, clock });
+  const cursor = await openCursor({ keyValues, database });
+  const sync = demo
+    ? null
+    : createSync({ records, outbox, client, cursor, clock });
+
+  return {
+    client,
+    database,
+    records,
+    outbox,
+    cursor,
+    sync,
+    async close() {
+      sync?.stop();
+      records.events.removeAllListeners();
+      await database.close();
+    },
+  };
+}
