@@ -1,0 +1,3 @@
+export class GeocoderUnavailable extends Error {
+  name = "GeocoderUnavailable";
+}

@@ -1,0 +1,67 @@
+import { isSpellingOf, nameKey, townNames } from "./spelling.js";
+import { namesOf, townsFiledUnder } from "./townList.js";
+
+const CLEARLY_LARGER = 5;
+
+/** The list also gives Münster as "Munster", which is another town's real name. */
+function bearsName(town, key) {
+  const spellings = namesOf(town).filter((name) => isSpellingOf(key, name));
+  return (
+    nameKey(town.name) === key ||
+    (spellings.length > 0 && spellings.every((name) => nameKey(name) === key))
+  );
+}
+
+function namesakes(towns, key) {
+  const spelled = towns.filter((town) =>
+    namesOf(town).some((name) => isSpellingOf(key, name)),
+  );
+  const proper = spelled.filter((town) => !town.lesser);
+  const pool = proper.length > 0 ? proper : spelled;
+  const exact = pool.filter((town) => bearsName(town, key));
+  return exact.length > 0 ? exact : pool;
+}
+
+/** The list's main name is often the English one, so "München" gets "München (Munich)". */
+function shownName(town, key) {
+  const spelled = (name) => isSpellingOf(key, name);
+  if (townNames(town.name).some(spelled)) return town.name;
+  const spellings = town.otherNames.filter(spelled);
+  const withUmlauts = spellings.find((name) => /[äöü]/i.test(name));
+  return `${withUmlauts ?? spellings[0]} (${town.name})`;
+}
+
+function described(town, key) {
+  return {
+    lat: town.lat,
+    lng: town.lng,
+    keys: [...new Set(namesOf(town).map(nameKey))],
+    // How far from its centre a town's addresses may lie: 16 km for 5,000 people, 46 km for Berlin.
+    reach: 15_000 + 17 * Math.sqrt(town.people),
+    place: {
+      lat: town.lat,
+      lng: town.lng,
+      placeId: `geonames:${town.id}`,
+      placeName: `${shownName(town, key)}, ${town.country}`,
+      precision: "town",
+    },
+  };
+}
+
+/**
+ * What the town list says of a name: `{ town }`, `{ ambiguous: true }` where
+ * no town of that name is clearly the largest, or `{}` where it has none.
+ */
+export async function findTown(city, country) {
+  const key = nameKey(city);
+  if (!key) return {};
+  const [largest, next] = namesakes(
+    await townsFiledUnder(key, country),
+    key,
+  ).sort((a, b) => b.people - a.people);
+  if (!largest) return {};
+  // The list has 0 where it does not know the number of people.
+  if (next && largest.people < CLEARLY_LARGER * Math.max(next.people, 1))
+    return { ambiguous: true };
+  return { town: described(largest, key) };
+}

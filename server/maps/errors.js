@@ -1,0 +1,3 @@
+export class TilesUnavailable extends Error {
+  name = "TilesUnavailable";
+}
