@@ -22,12 +22,15 @@ export const instant = z.iso.datetime({
 export const calendarDate = z.iso.date(missingOr("Must be a date"));
 
 export const text = (max) =>
-  z.string(missingOr("Must be text")).max(max, `At most ${max} characters`);
+  z
+    .string(missingOr("Must be text"))
+    // Stops here, so that no pattern is ever run over megabytes.
+    .max(max, { error: `At most ${max} characters`, abort: true });
 
 export const filledText = (max) => text(max).regex(/\S/, "Required");
 
 export const email = text(LIMITS.shortText).regex(
-  /^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>]+$/,
+  /^[^\s\0@,;<>]+@[^\s\0@,;<>]+\.[^\s\0@,;<>]+$/,
   "Enter an address like name@example.com",
 );
 

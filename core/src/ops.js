@@ -79,6 +79,9 @@ export function readOp(op) {
     }
     // A delete is never refused for its fields, but it stores only the sound ones.
     if (deletes && !shape[field].safeParse(payload[field]).success) continue;
+    // No field holds an object or a list, and the merge compares values before they are validated.
+    if (typeof payload[field] === "object" && payload[field] !== null)
+      return refusal({ [field]: "Must be a single value" });
 
     const key = stampKeyOf(entity, field);
     const stamp = normalTime(
