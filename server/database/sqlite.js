@@ -1,0 +1,70 @@
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+import pLimit from "p-limit";
+import { QueryTypes, Sequelize, Transaction } from "sequelize";
+import { createSqliteDriver } from "./sqliteDriver.js";
+
+export const sqliteFileIn = (dataDir) => path.join(dataDir, "crm.sqlite");
+
+export function connectSqlite(dataDir) {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const storage = sqliteFileIn(dataDir);
+  const driver = createSqliteDriver(storage);
+  const sequelize = new Sequelize({
+    dialect: "sqlite",
+    dialectModule: driver,
+    storage,
+    foreignKeys: false,
+    logging: false,
+  });
+
+  // SQLite has one writer, and a second one in this process would block the first from finishing.
+  const inTurn = pLimit(1);
+  const write = (work) =>
+    inTurn(() =>
+      sequelize.transaction({ type: Transaction.TYPES.IMMEDIATE }, work),
+    );
+
+  return {
+    sequelize,
+    write,
+    writeAlone: write,
+    snapshot: (work) => sequelize.transaction(work),
+    forUpdate: "",
+
+    // A list is bound as one JSON value, so that its length does not make a new statement.
+    select(sql, values, transaction) {
+      const bind = {};
+      const statement = sql.replace(/\$(\w+)/g, (placeholder, name) => {
+        const isList = Array.isArray(values[name]);
+        bind[name] = isList ? JSON.stringify(values[name]) : values[name];
+        return isList
+          ? `(SELECT value FROM json_each(${placeholder}))`
+          : placeholder;
+      });
+      return sequelize.query(statement, {
+        bind,
+        type: QueryTypes.SELECT,
+        transaction,
+      });
+    },
+
+    upsert(table, columns, rows, transaction) {
+      const values = columns.map((_, index) => `value ->> ${index}`);
+      return sequelize.query(
+        `REPLACE INTO ${table} (${columns}) SELECT ${values} FROM json_each($rows)`,
+        {
+          bind: { rows: JSON.stringify(rows) },
+          type: QueryTypes.BULKUPDATE,
+          transaction,
+        },
+      );
+    },
+
+    close: () =>
+      inTurn(async () => {
+        await sequelize.close();
+        driver.closeAll();
+      }),
+  };
+}

@@ -1,0 +1,89 @@
+// Lets Sequelize use the prebuilt libsql where it expects the deprecated sqlite3 package.
+import Libsql from "libsql";
+
+const PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+`;
+
+const withoutSigils = (parameters) =>
+  Object.fromEntries(
+    Object.entries(parameters).map(([name, value]) => [name.slice(1), value]),
+  );
+
+function openConnection(file) {
+  const native = new Libsql(file);
+  native.exec(PRAGMAS);
+  const statements = new Map();
+  return {
+    native,
+    // Statements with parameters are a fixed set; the others have their values written in.
+    execute(method, sql, parameters) {
+      const values = withoutSigils(parameters);
+      if (Object.keys(values).length === 0)
+        return native.prepare(sql)[method]();
+      if (!statements.has(sql)) statements.set(sql, native.prepare(sql));
+      return statements.get(sql)[method](values);
+    },
+  };
+}
+
+/** A `dialectModule` for one database file. */
+export function createSqliteDriver(file) {
+  const opened = [];
+  // Sequelize opens a connection for each transaction; reusing them keeps their caches warm.
+  const idle = [];
+
+  class Database {
+    constructor(_file, _mode, ready) {
+      this.connection = idle.pop();
+      if (!this.connection) {
+        this.connection = openConnection(file);
+        opened.push(this.connection);
+      }
+      queueMicrotask(ready);
+    }
+
+    serialize(work) {
+      work();
+    }
+
+    all(sql, ...rest) {
+      this.#execute("all", sql, rest);
+    }
+
+    run(sql, ...rest) {
+      this.#execute("run", sql, rest);
+    }
+
+    #execute(method, sql, rest) {
+      const done = rest.pop();
+      let result;
+      try {
+        result = this.connection.execute(method, sql, rest[0] ?? {});
+      } catch (error) {
+        return done.call({}, error);
+      }
+      done.call({ changes: result.changes }, null, result);
+    }
+
+    close(done) {
+      const { native } = this.connection;
+      // A commit that failed, as on a full disk, may leave its transaction open.
+      if (native.inTransaction) native.exec("ROLLBACK");
+      idle.push(this.connection);
+      done?.();
+    }
+  }
+
+  return {
+    Database,
+    closeAll() {
+      // libsql lets go of the file only at garbage collection, so fold the log in now.
+      opened[0]?.native.exec("PRAGMA wal_checkpoint(TRUNCATE)");
+      for (const { native } of opened.splice(0)) native.close();
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { createSessions } from "./accounts/sessions.js";
+import { openDatabase } from "./database/index.js";
+import { sharedSecret } from "./database/secrets.js";
+import { createGeocoder } from "./geocoding/index.js";
+import { createApp } from "./http/app.js";
+import { listen } from "./http/listen.js";
+import { createRateLimits } from "./http/rateLimits.js";
+import { createLog } from "./log.js";
+import { createMaps } from "./maps/index.js";
+import { createCleanupWorker } from "./media/cleanup.js";
+import { openScratch } from "./media/scratch.js";
+import { openStorage } from "./media/storage/index.js";
+import { SECOND } from "./time.js";
+import { openTranscriber } from "./transcripts/transcriber.js";
+import { createTranscriptionWorker } from "./transcripts/worker.js";
+
+async function openServices(services, standIns, onClose) {
+  const { settings, log } = services;
+  const keep = (part) => {
+    onClose(() => part.close());
+    return part;
+  };
+
+  services.db = keep(await openDatabase(settings));
+  services.storage = keep(await openStorage(settings));
+  services.scratch = await openScratch(settings.dataDir);
+  services.sessions = await createSessions(services);
+  services.limits = keep(createRateLimits(settings.rateLimits));
+
+  const { dataDir, geocoderUrl, tileUrl, streetViewUrl } = settings;
+  const secret = await sharedSecret(services.db, "maps");
+  services.maps = createMaps({ tileUrl, streetViewUrl, secret, dataDir, log });
+  services.geocoder = keep(createGeocoder({ dataDir, geocoderUrl, log }));
+
+  const transcriber = keep(
+    standIns.transcriber ?? (await openTranscriber(settings.speech, log)),
+  );
+  if (settings.speech.mode === "on" && transcriber.unavailableReason)
+    log.warn(transcriber.unavailableReason);
+  services.transcription = keep(
+    createTranscriptionWorker(services, transcriber),
+  );
+  services.cleanup = keep(createCleanupWorker(services));
+}
+
+/**
+ * Starts the API, the web app and the workers, and gives `{ url, close }`. Closing lets requests in
+ * flight finish for `graceMs`. Tests may pass their own `transcriber`, clock (`now`) or `logStream`.
+ */
+export async function startServer(settings, options = {}) {
+  const { now = Date.now, logStream, graceMs = 25 * SECOND } = options;
+  const log = createLog(settings.logLevel, logStream);
+  const services = { settings, log, now };
+
+  const closers = [];
+  const onClose = (closer) => closers.unshift(closer);
+  let closed;
+  const close = () =>
+    (closed ??= (async () => {
+      for (const closer of closers) await closer();
+    })());
+
+  try {
+    await openServices(services, options, onClose);
+    const listener = await listen(createApp(services), settings);
+    onClose(() => listener.close(graceMs));
+
+    // Only once the port is ours: a second start by mistake must not disturb the first.
+    await services.scratch.removeLeftovers();
+    services.cleanup.start();
+    if (settings.speech.mode !== "elsewhere") services.transcription.start();
+    return { url: listener.url, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,142 @@
+import { applyEdit, ENTITIES, OWNERSHIP } from "#core";
+import { withUserLock } from "../accounts/userLock.js";
+import { scheduleJobs } from "../jobs/queue.js";
+import { DAY } from "../time.js";
+import { logMark } from "./marks.js";
+import { readOwned, readRecords, writeRecords } from "./recordTable.js";
+
+const DELETED_FILE_LIFE = 30 * DAY;
+
+/** The records that one transaction reads and changes, written at its end in one statement. */
+class ChangeSet {
+  #db;
+  #user;
+  #now;
+  /** By entity and id: `{ entity, stored, record }`, both undefined for an unknown id. */
+  #entries = new Map(ENTITIES.map((entity) => [entity, new Map()]));
+  /** In the order of their first change, which pulls then keep. */
+  #changed = new Set();
+
+  constructor(db, user, now, transaction) {
+    this.#db = db;
+    this.#user = user;
+    this.#now = now;
+    this.transaction = transaction;
+  }
+
+  async load(entity, wantedIds) {
+    const entries = this.#entries.get(entity);
+    const ids = [...new Set(wantedIds)].filter((id) => !entries.has(id));
+    if (ids.length === 0) return;
+    const query = { userId: this.#user.id, entity, ids };
+    this.#remember(
+      entity,
+      await readRecords(this.#db, query, this.transaction),
+    );
+    for (const id of ids) {
+      if (!entries.has(id))
+        entries.set(id, { entity, stored: undefined, record: undefined });
+    }
+  }
+
+  /** A loaded record as it now stands. */
+  get(entity, id) {
+    return this.#entries.get(entity).get(id)?.record;
+  }
+
+  /** Replaces a loaded record. Setting the same object again is no change. */
+  set(entity, record) {
+    const entry = this.#entries.get(entity).get(record.id);
+    if (entry.record === record) return;
+    entry.record = record;
+    this.#changed.add(entry);
+  }
+
+  /** Writes the changes, with the deletes that follow from them, and gives the latest mark. */
+  async save() {
+    if (this.#changed.size === 0) return this.#user.mark;
+    // An entity is listed as owned before it is listed as an owner, so one pass reaches the leaves.
+    for (const rule of OWNERSHIP) await this.#cascade(rule);
+    await this.#scheduleFileRemovals();
+
+    const { id: userId } = this.#user;
+    let clock = Math.max(this.#now - 1, this.#user.clock);
+    const entries = [...this.#changed].map(({ entity, record }) => ({
+      entity,
+      record,
+      syncedAt: ++clock,
+    }));
+    await writeRecords(this.#db, userId, entries, this.transaction);
+    const mark = await logMark(this.#db, userId, clock, this.transaction);
+    await this.#db.sequelize.query(
+      "UPDATE users SET clock = $clock, mark = $mark WHERE id = $userId",
+      { bind: { clock, mark, userId }, transaction: this.transaction },
+    );
+    return mark;
+  }
+
+  #remember(entity, records) {
+    const entries = this.#entries.get(entity);
+    for (const record of records) {
+      if (!entries.has(record.id))
+        entries.set(record.id, { entity, stored: record, record });
+    }
+  }
+
+  #entriesOf(entity) {
+    return [...this.#entries.get(entity).values()];
+  }
+
+  #newlyDeletedIds(entity) {
+    return this.#entriesOf(entity)
+      .filter(({ stored, record }) => record?.deleted && !stored?.deleted)
+      .map(({ record }) => record.id);
+  }
+
+  async #cascade(rule) {
+    const { owner, owned, field } = rule;
+    const ownerIds = this.#newlyDeletedIds(owner);
+    if (ownerIds.length > 0) {
+      const query = { userId: this.#user.id, rule, ownerIds };
+      this.#remember(owned, await readOwned(this.#db, query, this.transaction));
+    }
+
+    // This also catches children that arrive after their owner was deleted.
+    const children = this.#entriesOf(owned)
+      .map(({ record }) => record)
+      .filter((record) => record?.[field] && !record.deleted);
+    await this.load(
+      owner,
+      children.map((child) => child[field]),
+    );
+    for (const child of children) {
+      if (this.get(owner, child[field])?.deleted)
+        this.set(owned, applyEdit(owned, child, { deleted: true }, this.#now));
+    }
+  }
+
+  #scheduleFileRemovals() {
+    const holdsDeletedFile = (media) => media?.deleted && media.remoteKey;
+    const subjectIds = this.#entriesOf("Media")
+      .filter((entry) => this.#changed.has(entry))
+      .filter(({ record }) => holdsDeletedFile(record))
+      .map(({ record }) => record.id);
+    const dueAt = this.#now + DELETED_FILE_LIFE;
+    return scheduleJobs(
+      this.#db,
+      { kind: "removeFile", userId: this.#user.id, subjectIds, dueAt },
+      this.transaction,
+    );
+  }
+}
+
+/**
+ * The only way to write records: runs `work(changes)` under the user's lock and saves what it set.
+ * Gives `{ result, mark }`.
+ */
+export const changeRecords = ({ db, now }, userId, work) =>
+  withUserLock(db, userId, async (user, transaction) => {
+    const changes = new ChangeSet(db, user, now(), transaction);
+    const result = await work(changes);
+    return { result, mark: await changes.save() };
+  });

@@ -1,0 +1,60 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { readSettings, startServer } from "../../index.js";
+
+const GENEROUS = String(1e9);
+
+/** Quiet, on a free loopback port, and calling no other host. */
+export const TEST_ENVIRONMENT = {
+  PORT: "0",
+  LOG_LEVEL: "silent",
+  MAP_TILE_URL: "off",
+  SPEECH_MODEL: "off",
+  LIMIT_FAILED_SIGN_INS: GENEROUS,
+  LIMIT_REGISTRATIONS: GENEROUS,
+  LIMIT_SYNC_CALLS: GENEROUS,
+  LIMIT_UPLOADS: GENEROUS,
+  LIMIT_DOWNLOADS: GENEROUS,
+  LIMIT_GEOCODINGS: GENEROUS,
+};
+
+export const makeTempDir = () => mkdtemp(path.join(tmpdir(), "crm-test-"));
+
+export const removeDir = (dir) => rm(dir, { recursive: true, force: true });
+
+/**
+ * The real server in this process, on a fresh data folder unless DATA_DIR is given. `stop` and
+ * `start` take it away and bring it back on the same port. `options` go to `startServer`.
+ */
+export async function startTestServer(envOverrides = {}, options = {}) {
+  const dataDir = envOverrides.DATA_DIR ?? (await makeTempDir());
+  const env = { ...TEST_ENVIRONMENT, ...envOverrides, DATA_DIR: dataDir };
+  let running;
+
+  async function start() {
+    running = await startServer(readSettings(env), {
+      graceMs: 500,
+      ...options,
+    });
+    env.PORT = new URL(running.url).port;
+  }
+  const stop = () => running.close();
+
+  await start();
+  return {
+    url: running.url,
+    dataDir,
+    env,
+    start,
+    stop,
+    async restart() {
+      await stop();
+      await start();
+    },
+    async close() {
+      await stop();
+      if (!envOverrides.DATA_DIR) await removeDir(dataDir);
+    },
+  };
+}
