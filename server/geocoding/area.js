@@ -43,7 +43,8 @@ function keysOfTown(city, listed, withPostcode) {
 /**
  * `localities` are where the street may be. Each says whether its `postcodeFits` and its
  * `cityFits` the typed ones: true, false, or null where either side has none.
- * `postal` are the localities that stand for the typed postcode.
+ * `postal` are the localities that stand for the typed postcode, and `isPostcodeShared`
+ * says that other towns have it too.
  */
 export function findArea(tables, address, listed) {
   const inCountry = ({ country }) =>
@@ -90,5 +91,6 @@ export function findArea(tables, address, listed) {
   return {
     localities: localities.map(judged),
     postal: isTownUnknown ? byPostcodeAlone : postal,
+    isPostcodeShared: !withPostcode.every(isPostal),
   };
 }

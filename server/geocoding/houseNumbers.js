@@ -4,7 +4,10 @@ const WIDEST_RANGE = 20;
 /** One key for "12a", "12 A" and "Nr. 012a", and one for "12-14" and "12 bis 14". */
 export const numberKey = (number) =>
   number
+    .replace(/[¼½¾⅓⅔]/, " $&")
     .normalize("NFKC")
+    // "12 1/2" is a house of its own, not a list.
+    .replace(/\s+(\d)[/⁄](\d+)/, "_$1/$2")
     .toLowerCase()
     .replace(/^\s*(nr|no|#)\.?/, "")
     .replace(/\p{Pd}|bis(?=\s*\d)/gu, "-")
@@ -49,7 +52,12 @@ export function housesNumbered(houses, typed) {
   const exact = numbered.filter((house) => numberKey(house.number) === key);
   if (exact.length > 0) return exact;
   const covered = numbered.map((house) => numbersIn(numberKey(house.number)));
-  for (const single of numbersIn(key)) {
+  // In "12, 3" the second number is more likely a flat than a house.
+  const isNear = (single) => {
+    const step = parseInt(single, 10) - parseInt(key, 10);
+    return step >= 0 && step <= WIDEST_RANGE;
+  };
+  for (const single of numbersIn(key).filter(isNear)) {
     const found = numbered.filter((_, at) => covered[at].includes(single));
     if (found.length > 0) return found;
   }

@@ -1,7 +1,6 @@
 import { LIMITS } from "#core";
 import { createAddressIndex } from "./addressIndex.js";
 import { locateInIndex } from "./locateInIndex.js";
-import { locateWithNominatim } from "./nominatim.js";
 import { findTown } from "./towns.js";
 import { readAddress } from "./typedAddress.js";
 
@@ -20,8 +19,10 @@ export function createGeocoder({ dataDir, geocoderUrl, log }) {
   const index = createAddressIndex({ dataDir, log });
 
   async function locateInDetail(address, listed) {
-    if (geocoderUrl)
+    if (geocoderUrl) {
+      const { locateWithNominatim } = await import("./nominatim.js");
       return locateWithNominatim({ geocoderUrl, log }, address, listed);
+    }
     const tables = await index.open();
     return tables && locateInIndex(tables, address, listed);
   }

@@ -15,6 +15,8 @@ import { isSpellingOf, nameKey } from "./spelling.js";
 const STREET_GAP = 1500;
 // An outline, its entrance and the shops in it often all carry the address.
 const SAME_SITE = 100;
+// So do a house and its garage. Further apart, one of two outlines is mistagged.
+const SAME_PLOT = 50;
 // How far from a postcode's known houses a house with no postcode may lie.
 const POSTCODE_MARGIN = 2000;
 
@@ -24,8 +26,15 @@ function preferring(items, test) {
   return passing.length > 0 ? passing : items;
 }
 
-export const isOneSite = (houses) =>
-  houses.every((house) => metresBetween(house, houses[0]) <= SAME_SITE);
+const areWithin = (metres, points) =>
+  points.every((point) => metresBetween(point, points[0]) <= metres);
+
+/** The one house that all of these stand for, or null where they are several or none. */
+export function soleHouse(houses) {
+  const outlines = houses.filter(({ osmId }) => !osmId.startsWith("node"));
+  const isOne = areWithin(SAME_SITE, houses) && areWithin(SAME_PLOT, outlines);
+  return (isOne && (outlines[0] ?? houses[0])) || null;
+}
 
 function pointsNamed(tables, localities, street) {
   const key = nameKey(street);
@@ -74,7 +83,8 @@ function nearestPoint(points, number) {
   return leastBy(points, (point) => metresBetween(point, centre));
 }
 
-export function locateOnStreet(tables, { localities, postal }, reading) {
+export function locateOnStreet(tables, area, reading) {
+  const { localities, postal, isPostcodeShared } = area;
   const fitsPostcode = ({ locality, ...point }) =>
     locality.postcodeFits ??
     (postal.length === 0 ||
@@ -89,20 +99,26 @@ export function locateOnStreet(tables, { localities, postal }, reading) {
   ].reduce(preferring, clusters(points, STREET_GAP));
 
   const candidates = streets.flat();
-  const houses = [fitsPostcode, fitsCity].reduce(
-    preferring,
-    housesNumbered(candidates, reading.number),
+  const house = soleHouse(
+    [fitsPostcode, fitsCity].reduce(
+      preferring,
+      housesNumbered(candidates, reading.number),
+    ),
   );
-  if (houses.length === 0 || !isOneSite(houses)) {
+  if (!house) {
     if (streets.length !== 1) return null;
     return placeAt(nearestPoint(candidates, reading.number), "street");
   }
 
-  const [house] = preferring(houses, ({ osmId }) => !osmId.startsWith("node"));
+  const isTaggedWithCity = candidates.some((at) => at.locality.cityFits);
   // A street can run on into the next village and start counting again.
-  const isInOtherVillage =
-    !fitsCity(house) && candidates.some((point) => point.locality.cityFits);
+  const isInOtherVillage = !fitsCity(house) && isTaggedWithCity;
+  const isInAnyVillage =
+    isPostcodeShared && !townOf(house.locality) && !isTaggedWithCity;
   const isCertain =
-    streets.length === 1 && fitsPostcode(house) && !isInOtherVillage;
+    streets.length === 1 &&
+    fitsPostcode(house) &&
+    !isInOtherVillage &&
+    !isInAnyVillage;
   return placeAt(house, isCertain ? "house" : "street");
 }

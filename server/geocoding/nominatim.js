@@ -1,11 +1,12 @@
 // The operator's own Nominatim, through its structured search.
+import axios from "axios";
 import { z } from "zod";
 import { formatAddress } from "#core";
 import { GeocoderUnavailable } from "./errors.js";
 import { clusters, metresBetween } from "./geometry.js";
 import { housesNumbered } from "./houseNumbers.js";
-import { isOneSite } from "./locateOnStreet.js";
-import { postcodeKey } from "./spelling.js";
+import { soleHouse } from "./locateOnStreet.js";
+import { isSpellingOf, nameKey, postcodeKey } from "./spelling.js";
 
 const TIMEOUT_MS = 8000;
 const FIRST_STREET_RANK = 26;
@@ -27,15 +28,18 @@ const replySchema = z.array(
 );
 
 function toHit({ lat, lon, osm_type, osm_id, address, ...hit }) {
+  const osmId = `${osm_type}/${osm_id}`;
   return {
     lat,
     lng: lon,
+    osmId,
     // Nominatim computes most postcodes, and those have no object in OpenStreetMap.
     placeId: osm_type
-      ? `osm:${osm_type}/${osm_id}`
+      ? `osm:${osmId}`
       : `postcode:${address.country_code?.toUpperCase()}:${address.postcode}`,
     placeName: hit.display_name,
     isOnStreet: hit.place_rank >= FIRST_STREET_RANK,
+    parts: Object.values(address),
     street: address.road ?? address.hamlet,
     number: address.house_number,
     postcode: address.postcode,
@@ -50,20 +54,26 @@ async function search({ geocoderUrl, log }, terms) {
   for (const [name, value] of Object.entries(parameters))
     if (value) url.searchParams.set(name, value);
   try {
-    const reply = await fetch(url, {
+    const { data } = await axios.get(url.href, {
       headers: { "User-Agent": "acquisition-crm" },
       signal: AbortSignal.timeout(TIMEOUT_MS),
+      proxy: false,
     });
-    const body = await reply.text();
-    if (!reply.ok) throw new Error(`It answered ${reply.status}`);
-    return replySchema.parse(JSON.parse(body)).map(toHit);
+    return replySchema.parse(data).map(toHit);
   } catch (cause) {
-    log.warn({ err: cause }, "GEOCODER_URL gave no usable answer");
+    // The whole error would put the address and the URL's password in the log.
+    log.warn({ reason: cause.message }, "GEOCODER_URL gave no usable answer");
     throw new GeocoderUnavailable("Nominatim gave no usable answer", { cause });
   }
 }
 
 const isOnePlace = (hits) => clusters(hits, PLACE_GAP).length === 1;
+
+const hasPostcode = (hit, postcode) =>
+  Boolean(hit.postcode) && postcodeKey(hit.postcode) === postcodeKey(postcode);
+
+const mentions = (hit, name) =>
+  hit.parts.some((part) => isSpellingOf(nameKey(name), part));
 
 const named = (hit, precision) => ({
   ...hit,
@@ -74,45 +84,47 @@ const named = (hit, precision) => ({
   precision,
 });
 
+/** Nominatim also offers "Alte Lindenstraße 12" for "Lindenstraße 12", and any postcode. */
+function houseAmong(hits, { readings, postcode }) {
+  const bearing = ({ street, number }) =>
+    housesNumbered(hits, number).filter((hit) => mentions(hit, street));
+  const fitsPostcode = (hit) =>
+    !postcode || !hit.postcode || hasPostcode(hit, postcode);
+  return soleHouse(readings.flatMap(bearing).filter(fitsPostcode));
+}
+
 /** The best place that Nominatim gives, or null to leave it to the town list. */
 export async function locateWithNominatim(service, address, listed) {
+  const { readings, postcode, city, country } = address;
   const { town, ambiguous } = listed;
-  const postcode = postcodeKey(address.postcode);
-  const countrycodes = address.country.toLowerCase();
-  const hasPostcode = (hit) => postcodeKey(hit.postcode ?? "") === postcode;
-  // Nominatim ranks namesakes, and takes a postcode as a hint only.
-  const isMeant = (hit) =>
-    (postcode && hasPostcode(hit)) ||
-    (town
-      ? metresBetween(hit, town) <= town.reach
-      : address.city && !ambiguous);
-  const find = async (terms) =>
-    (await search(service, { ...terms, countrycodes })).filter(isMeant);
+  const find = (terms) =>
+    search(service, { ...terms, countrycodes: country.toLowerCase() });
+  const isInTown = (hit) =>
+    town ? metresBetween(hit, town) <= town.reach : !ambiguous;
 
-  if (address.readings.length > 0) {
-    const { street, number } =
-      address.readings[address.number ? address.readings.length - 1 : 0];
-    const hits = await find({
-      street: `${number} ${street}`.trim(),
-      postalcode: address.postcode,
-      city: address.city,
-    });
-    const onStreet = hits.filter((hit) => hit.isOnStreet);
-    const houses = address.readings
-      .flatMap((reading) => housesNumbered(onStreet, reading.number))
-      .filter((hit) => !postcode || !hit.postcode || hasPostcode(hit));
-    if (houses.length > 0 && isOneSite(houses))
-      return named(houses[0], "house");
-    if (isOnePlace(onStreet)) return named(onStreet[0], "street");
+  if (readings.length > 0) {
+    const { street, number } = address.number ? readings.at(-1) : readings[0];
+    const line = `${number} ${street}`.trim();
+    const found = await find({ street: line, postalcode: postcode, city });
+    // It lists the same street in every town of that name.
+    const hits = found.filter(
+      (hit) =>
+        hit.isOnStreet &&
+        (hasPostcode(hit, postcode) || (city && isInTown(hit))),
+    );
+    const house = houseAmong(hits, address);
+    if (house) return named(house, "house");
+    if (isOnePlace(hits)) return named(hits[0], "street");
   }
   if (postcode) {
-    const hits = (await find({ postalcode: address.postcode })).filter(
+    const hits = (await find({ postalcode: postcode })).filter(
       (hit) =>
-        hasPostcode(hit) && (!town || metresBetween(hit, town) <= town.reach),
+        hasPostcode(hit, postcode) &&
+        (!town || isInTown(hit) || mentions(hit, city)),
     );
     if (isOnePlace(hits)) return { ...hits[0], precision: "postcode" };
   }
-  if (town || ambiguous || !address.city) return null;
-  const hits = await find({ city: address.city });
+  if (town || ambiguous || !city) return null;
+  const hits = await find({ city });
   return isOnePlace(hits) ? { ...hits[0], precision: "town" } : null;
 }

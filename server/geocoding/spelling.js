@@ -62,9 +62,12 @@ const TITLE = /^(Stadt|Gemeinde|Marktgemeinde|Stadtgemeinde|City of) /;
 const ADDITION =
   /\s*[(/,].*| (am|an|auf|bei|im|in|ob|vor|unter) .*| [a-z]\..*/i;
 
+/** "Adorf" for a boundary named "Gemeinde Adorf". */
+export const withoutTitle = (name) => name.replace(TITLE, "");
+
 /** A town's name with and without its additions: "Halle (Saale)" is also "Halle". */
 export const townNames = (name) => [
-  ...new Set([name, name.replace(TITLE, "").replace(ADDITION, "") || name]),
+  ...new Set([name, name.replace(ADDITION, "") || name]),
 ];
 
 /** One key for "9490" and "FL-9490", and for a ZIP code with and without its last four digits. */

@@ -1,6 +1,6 @@
 import { numberKey } from "./houseNumbers.js";
 
-const ONE_NUMBER = String.raw`\d+(?: ?[a-z]\b)?`;
+const ONE_NUMBER = String.raw`\d+(?: ?(?:[a-z]|bis|ter)\b| \d/\d| ?½)?`;
 const NUMBER = String.raw`${ONE_NUMBER}(?: ?(?:[-–/,;+&]|bis) ?(?:${ONE_NUMBER}|[a-z]\b)){0,9}`;
 const NUMBER_LAST = new RegExp(
   String.raw`^(?<street>.*?\D),? ?(?:\b(?:nr|no)\.? ?)?(?<number>${NUMBER})[.,]?$`,

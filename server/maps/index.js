@@ -27,7 +27,7 @@ export function createMaps({ tileUrl, streetViewUrl, secret, dataDir, log }) {
     return given.length === expected.length && timingSafeEqual(given, expected);
   }
 
-  // Both modules load sharp, which a server that draws nothing can do without.
+  // These modules load sharp and axios, which a server that draws nothing can do without.
   async function loadDrawing() {
     const { createTileCache } = await import("./tileCache.js");
     const drawing = await import("./picture.js");

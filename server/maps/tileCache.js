@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
 import fs from "node:fs/promises";
 import path from "node:path";
+import axios from "axios";
 import pLimit from "p-limit";
 import sharp from "sharp";
 import { TilesUnavailable } from "./errors.js";
@@ -9,6 +10,7 @@ import { TilesUnavailable } from "./errors.js";
 const FRESH_MS = 7 * 24 * 3600_000;
 const USER_AGENT = "acquisition-crm (static map of a self-hosted CRM)";
 const DOWNLOADS_AT_ONCE = 4;
+const LARGEST_TILE = 2 * 1024 * 1024;
 const TIMEOUT_MS = 10_000;
 
 /** Tiles from the provider, kept on disk. Beyond about `maxTiles`, the oldest go. */
@@ -22,13 +24,15 @@ export function createTileCache({ tileUrl, dataDir, log, maxTiles = 10_000 }) {
   async function download(url) {
     // The time in the queue counts, so a silent provider cannot pile requests up.
     const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const image = await inTurn(async () => {
-      const headers = { "User-Agent": USER_AGENT };
-      const reply = await fetch(url, { headers, signal });
-      const body = Buffer.from(await reply.arrayBuffer());
-      if (!reply.ok) throw new Error(`It answered ${reply.status}`);
-      return body;
-    });
+    const { data: image } = await inTurn(() =>
+      axios.get(url, {
+        headers: { "User-Agent": USER_AGENT, Accept: "image/*" },
+        responseType: "arraybuffer",
+        maxContentLength: LARGEST_TILE,
+        proxy: false,
+        signal,
+      }),
+    );
     // Decoding keeps an error page or a cut-off picture out of the cache.
     await sharp(image).raw().toBuffer();
     return image;
@@ -67,7 +71,8 @@ export function createTileCache({ tileUrl, dataDir, log, maxTiles = 10_000 }) {
       );
       return image;
     } catch (cause) {
-      log.warn({ err: cause }, "MAP_TILE_URL gave no tile");
+      // The whole error would put the URL, and a key in it, in the log.
+      log.warn({ reason: cause.message }, "MAP_TILE_URL gave no tile");
       if (cached) return cached;
       throw new TilesUnavailable("The map provider gave no tile", { cause });
     }

@@ -1,4 +1,5 @@
 // What OpenStreetMap's tags say about addresses, streets and boundaries.
+import { withoutTitle } from "../spelling.js";
 
 // Tracks and paths are left out: they bear the names of the places that they lead to.
 const STREET_KINDS = new Set([
@@ -60,7 +61,7 @@ export function boundaryIn(tags) {
   if (tags.boundary !== "administrative" || !level || !text(tags.name))
     return null;
   const country = countryCode(tags["ISO3166-1"] ?? tags["ISO3166-2"]);
-  return { level, name: text(tags.name), country };
+  return { level, name: withoutTitle(text(tags.name)), country };
 }
 
 const STATE_LEVEL = 4;
