@@ -4,6 +4,9 @@ import pLimit from "p-limit";
 import { QueryTypes, Sequelize, Transaction } from "sequelize";
 import { createSqliteDriver } from "./sqliteDriver.js";
 
+// SQLite has one writer, and a second one waiting in this process would keep it from finishing.
+const inTurn = pLimit(1);
+
 export const sqliteFileIn = (dataDir) => path.join(dataDir, "crm.sqlite");
 
 export function connectSqlite(dataDir) {
@@ -18,8 +21,6 @@ export function connectSqlite(dataDir) {
     logging: false,
   });
 
-  // SQLite has one writer, and a second one in this process would block the first from finishing.
-  const inTurn = pLimit(1);
   const write = (work) =>
     inTurn(() =>
       sequelize.transaction({ type: Transaction.TYPES.IMMEDIATE }, work),

@@ -17,6 +17,17 @@ export const COMMANDS = new Map(
       purpose: "Load house numbers from an OpenStreetMap .osm.pbf extract",
       run: from("./importAddresses.js", "importAddressFile"),
     },
+    backup: {
+      argument: "DIR",
+      purpose:
+        "Copy all accounts and files to a new folder, also while serving",
+      run: from("./backup.js", "backup"),
+    },
+    restore: {
+      argument: "DIR",
+      purpose: "Load a backup into a stopped server that has no accounts",
+      run: from("./backup.js", "restore"),
+    },
     "reset-password": {
       argument: "EMAIL",
       purpose: "Give an account a new password and print it",

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { readSettings, startServer } from "../../index.js";
+import { freshStores } from "./stores.js";
 
 const GENEROUS = String(1e9);
 
@@ -23,13 +24,21 @@ export const makeTempDir = () => mkdtemp(path.join(tmpdir(), "crm-test-"));
 
 export const removeDir = (dir) => rm(dir, { recursive: true, force: true });
 
+/** The settings of a server with nothing stored yet, or of the one whose DATA_DIR is given. */
+export const freshEnvironment = async (overrides = {}) => ({
+  ...TEST_ENVIRONMENT,
+  ...(!overrides.DATA_DIR && !overrides.DATABASE_URL && (await freshStores())),
+  ...overrides,
+  DATA_DIR: overrides.DATA_DIR ?? (await makeTempDir()),
+});
+
 /**
  * The real server in this process, on a fresh data folder unless DATA_DIR is given. `stop` and
  * `start` take it away and bring it back on the same port. `options` go to `startServer`.
  */
 export async function startTestServer(envOverrides = {}, options = {}) {
-  const dataDir = envOverrides.DATA_DIR ?? (await makeTempDir());
-  const env = { ...TEST_ENVIRONMENT, ...envOverrides, DATA_DIR: dataDir };
+  const env = await freshEnvironment(envOverrides);
+  const dataDir = env.DATA_DIR;
   let running;
 
   async function start() {
