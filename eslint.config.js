@@ -79,12 +79,7 @@ export default [
     languageOptions: { globals: globals.node },
   },
   {
-    files: [
-      "e2e/**",
-      "bench/**",
-      "scripts/screenshots.js",
-      "app/src/**/*.web.js",
-    ],
+    files: ["e2e/**", "bench/**", "scripts/screenshots.js", "app/**/*.web.js"],
     languageOptions: { globals: globals.browser },
   },
   { files: ["app/test/**"], languageOptions: { globals: globals.jest } },

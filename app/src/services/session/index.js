@@ -96,24 +96,6 @@ export function describeSession() {
 export const chooseServer = (chosenServerUrl) =>
   saveSession({ chosenServerUrl });
 
-export async function signIn(form) {
-  const url = serverUrl();
-  const tokens = await clientFor(url).login(form);
-  await switchTo({ account: { serverUrl: url, ...tokens } });
-}
-
-/** Wipes the demo's sandbox, but only once the account exists. */
-export async function register(form) {
-  const url = serverUrl();
-  const tokens = await clientFor(url).register(form);
-  const toWipe = savedSession().hasSandbox ? [DEMO_WORKSPACE] : [];
-  await switchTo({
-    account: { serverUrl: url, ...tokens },
-    hasSandbox: false,
-    toWipe,
-  });
-}
-
 export const enterDemo = () => switchTo({ inDemo: true, hasSandbox: true });
 
 /** Keeps the workspace on the device, unsent work included, for the next sign-in. */
@@ -127,9 +109,28 @@ export async function signOut() {
   await switchTo({});
 }
 
-/** Removes the account from the server, and only then from this device. */
-export async function deleteAccount() {
+// Each request asks the server, and on success gives the function that switches this device.
+
+export async function requestSignIn(form) {
+  const url = serverUrl();
+  const tokens = await clientFor(url).login(form);
+  return () => switchTo({ account: { serverUrl: url, ...tokens } });
+}
+
+export async function requestAccount(form) {
+  const url = serverUrl();
+  const tokens = await clientFor(url).register(form);
+  const toWipe = savedSession().hasSandbox ? [DEMO_WORKSPACE] : [];
+  return () =>
+    switchTo({
+      account: { serverUrl: url, ...tokens },
+      hasSandbox: false,
+      toWipe,
+    });
+}
+
+export async function requestAccountDeletion() {
   const { client, name } = workspace;
   await client.deleteAccount();
-  await switchTo({ toWipe: [name] });
+  return () => switchTo({ toWipe: [name] });
 }

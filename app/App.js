@@ -1,0 +1,135 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createStaticNavigation } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider, useDispatch, useSelector } from "react-redux";
+import { startApp } from "./src/actions/session";
+import * as Activities from "./src/components/Activities";
+import * as Board from "./src/components/Board";
+import * as Calculation from "./src/components/Calculation";
+import { ConfirmProvider } from "./src/components/Common/ConfirmProvider";
+import { withErrorBoundary } from "./src/components/Common/ErrorBoundary";
+import { Icon } from "./src/components/Common/Icon";
+import { Notices } from "./src/components/Common/Notices";
+import {
+  headerOptions,
+  navigationTheme,
+  paperTheme,
+  tabOptions,
+} from "./src/components/Common/theme";
+import * as Contacts from "./src/components/Contacts";
+import * as More from "./src/components/More";
+import * as Property from "./src/components/Property";
+import * as Tasks from "./src/components/Tasks";
+import * as Uploads from "./src/components/Uploads";
+import * as Viewing from "./src/components/Viewing";
+import * as Welcome from "./src/components/Welcome";
+import { createStore } from "./src/reducers";
+import { selectHasWorkspace, selectSession } from "./src/reducers/session";
+
+SplashScreen.preventAutoHideAsync();
+
+// In the order of their tabs. Each may declare `mainTabs`, `propertyTabs` and `screens`.
+const AREAS = [
+  Board,
+  Property,
+  Calculation,
+  Viewing,
+  Uploads,
+  Contacts,
+  Activities,
+  Tasks,
+  More,
+];
+const declared = (kind) =>
+  Object.assign({}, ...AREAS.map((area) => area[kind]));
+
+const MainTabs = createBottomTabNavigator({
+  screenLayout: withErrorBoundary,
+  screenOptions: { ...headerOptions, ...tabOptions },
+  screens: declared("mainTabs"),
+});
+
+export const RootStack = createNativeStackNavigator({
+  screenLayout: withErrorBoundary,
+  screenOptions: headerOptions,
+  groups: {
+    Workspace: {
+      if: function useHasWorkspace() {
+        return useSelector(selectHasWorkspace);
+      },
+      screens: {
+        Main: {
+          screen: MainTabs,
+          options: { headerShown: false, title: "Board" },
+        },
+        Property: Property.screenWithTabs(declared("propertyTabs")),
+        ...declared("screens"),
+      },
+    },
+    ...Welcome.groups,
+  },
+});
+
+const Navigation = createStaticNavigation(RootStack);
+
+// The first screen lies under every URL, so Back works after a reload.
+const linkingFrom = (initialRouteName) => ({
+  enabled: true,
+  prefixes: [],
+  config: { initialRouteName },
+});
+const LINKING = {
+  workspace: linkingFrom("Main"),
+  welcome: linkingFrom("Welcome"),
+};
+
+const paperSettings = { icon: Icon };
+
+function Session({ navigationRef }) {
+  const dispatch = useDispatch();
+  const { status, problem } = useSelector(selectSession);
+  const hasWorkspace = useSelector(selectHasWorkspace);
+
+  useEffect(() => dispatch(startApp()), [dispatch]);
+  useEffect(() => {
+    if (status !== "changing") SplashScreen.hideAsync();
+  }, [status]);
+
+  if (status !== "ready") return <Welcome.Opening problem={problem} />;
+  return (
+    <ConfirmProvider>
+      <Navigation
+        ref={navigationRef}
+        theme={navigationTheme}
+        linking={hasWorkspace ? LINKING.workspace : LINKING.welcome}
+      />
+    </ConfirmProvider>
+  );
+}
+
+export function App({ navigationRef }) {
+  const [store] = useState(createStore);
+
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <PaperProvider theme={paperTheme} settings={paperSettings}>
+              <StatusBar style="light" />
+              <Session navigationRef={navigationRef} />
+              <Notices />
+            </PaperProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

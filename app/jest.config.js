@@ -1,0 +1,61 @@
+import { createRequire } from "node:module";
+import { fileURLToPath } from "node:url";
+
+const require = createRequire(import.meta.url);
+
+// These ship only as ES modules or as source.
+const NEEDS_BABEL = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@?expo",
+  "@georstat",
+  "@gorhom",
+  "@miblanchard",
+  "@reduxjs",
+  "immer",
+  "p-limit",
+  "react-redux",
+  "uuid",
+  "victory",
+  "yocto-queue",
+];
+
+function phone(platform) {
+  const { watchPlugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  const [scripts, [babelJest, options]] = Object.entries(preset.transform).find(
+    ([, transformer]) => transformer[0] === "babel-jest",
+  );
+
+  return {
+    ...preset,
+    rootDir: fileURLToPath(new URL("..", import.meta.url)),
+    roots: ["<rootDir>/app/test", "<rootDir>/app/src", "<rootDir>/core/src"],
+    testMatch: ["<rootDir>/app/test/*.test.js"],
+    transform: {
+      ...preset.transform,
+      [scripts]: [babelJest, { ...options, presets: ["babel-preset-expo"] }],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${NEEDS_BABEL.join("|")})`,
+      "/node_modules/react-native-(reanimated|worklets)/plugin/",
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    },
+    setupFiles: [
+      ...preset.setupFiles,
+      "react-native-gesture-handler/jestSetup",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/app/test/support/setup.js"],
+  };
+}
+
+export default {
+  projects: [phone("ios"), phone("android")],
+  testTimeout: 60_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,2 @@
+// Ids need a source of randomness, which Hermes lacks.
+import "react-native-get-random-values";

@@ -1,0 +1,82 @@
+import { problemShown } from "../reducers/notice";
+import {
+  sessionBlocked,
+  sessionChanging,
+  sessionReady,
+} from "../reducers/session";
+import { connectivityChanged } from "../reducers/sync";
+import { isOnline, watchConnectivity } from "../services/device/connectivity";
+import * as session from "../services/session";
+import { attempt } from "./records";
+import { showWorkspace } from "./workspace";
+
+const showSession = () => async (dispatch) => {
+  try {
+    await session.restoreSession();
+    dispatch(connectivityChanged(await isOnline()));
+    if (session.currentWorkspace())
+      await dispatch(showWorkspace(session.currentWorkspace()));
+    dispatch(sessionReady(session.describeSession()));
+  } catch (error) {
+    dispatch(sessionBlocked(error.message));
+  }
+};
+
+const changeSession = (change) => async (dispatch) => {
+  dispatch(sessionChanging());
+  try {
+    await change();
+  } catch (error) {
+    dispatch(problemShown(error.message));
+  }
+  await dispatch(showSession());
+};
+
+export const retryOpening = () => changeSession(session.closeWorkspace);
+
+export const enterDemo = () => changeSession(session.enterDemo);
+
+export const signOut = () => changeSession(session.signOut);
+
+// These ask the server first and reject with its ApiError, so that the screen stays as it is.
+const afterAsking = (ask) => async (dispatch) =>
+  dispatch(changeSession(await ask()));
+
+export const signIn = (form) => afterAsking(() => session.requestSignIn(form));
+
+export const register = (form) =>
+  afterAsking(() => session.requestAccount(form));
+
+export const deleteAccount = () => afterAsking(session.requestAccountDeletion);
+
+export const chooseServer = (url) => (dispatch) =>
+  dispatch(
+    attempt("Not saved.", async () => {
+      await session.chooseServer(url);
+      dispatch(sessionReady(session.describeSession()));
+    }),
+  );
+
+const endExpiredSession = () => async (dispatch) => {
+  await dispatch(signOut());
+  dispatch(
+    problemShown(
+      "Please sign in again. Work that was not sent is kept on this device.",
+    ),
+  );
+};
+
+/** Opens what was open last time. Returns a function that stops listening. */
+export const startApp = () => (dispatch) => {
+  const onExpired = () => dispatch(endExpiredSession());
+  session.sessionEvents.on("expired", onExpired);
+  const unwatch = watchConnectivity((online) =>
+    dispatch(connectivityChanged(online)),
+  );
+  dispatch(showSession());
+
+  return () => {
+    session.sessionEvents.off("expired", onExpired);
+    unwatch();
+  };
+};

@@ -1,0 +1,136 @@
+import { STAGES } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useDeferredValue, useRef, useState } from "react";
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from "react-native";
+import { useSelector } from "react-redux";
+import { selectMatchingIds } from "../../reducers/board";
+import { selectInDemo } from "../../reducers/session";
+import { AddButton } from "../Common/AddButton";
+import { EmptyState } from "../Common/EmptyState";
+import { HeaderSearch } from "../Common/HeaderSearch";
+import { layout, space } from "../Common/theme";
+import { Column } from "./Column";
+import { DemoMark } from "./DemoMark";
+import { MoveSheet } from "./MoveSheet";
+import { StageStrip } from "./StageStrip";
+
+const STAGE_KEYS = Object.keys(STAGES);
+const COLUMN_WIDTH = 330;
+const PEEK = 44;
+
+export function Board() {
+  const navigation = useNavigation();
+  const inDemo = useSelector(selectInDemo);
+  const [query, setQuery] = useState("");
+  const searched = useDeferredValue(query.trim());
+  const columns = useSelector((state) => selectMatchingIds(state, searched));
+  const isEmpty = STAGE_KEYS.every((stage) => columns[stage].length === 0);
+
+  const { width } = useWindowDimensions();
+  const columnWidth = Math.min(COLUMN_WIDTH, width - PEEK);
+  const scroller = useRef(null);
+  const [leftmost, setLeftmost] = useState(0);
+  const lastInView = leftmost + Math.ceil(width / columnWidth) - 1;
+  const showStage = (stage) =>
+    scroller.current?.scrollTo({ x: STAGE_KEYS.indexOf(stage) * columnWidth });
+
+  const [movingId, setMovingId] = useState(null);
+  const closeSheet = useCallback(() => setMovingId(null), []);
+
+  return (
+    <View style={layout.fill}>
+      <HeaderSearch
+        label="Search properties"
+        value={query}
+        onChangeText={setQuery}
+        trailing={inDemo && <DemoMark />}
+      />
+      <StageStrip
+        columns={columns}
+        current={STAGE_KEYS[leftmost]}
+        onChoose={showStage}
+      />
+      <View style={layout.fill}>
+        <ScrollView
+          ref={scroller}
+          horizontal
+          tabIndex={0}
+          snapToInterval={columnWidth}
+          decelerationRate="fast"
+          disableIntervalMomentum
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) =>
+            setLeftmost(
+              Math.max(
+                0,
+                Math.round(nativeEvent.contentOffset.x / columnWidth),
+              ),
+            )
+          }
+          style={styles.snapping}
+          contentContainerStyle={styles.columns}
+        >
+          {STAGE_KEYS.map((stage, index) => (
+            <Column
+              key={stage}
+              stage={stage}
+              ids={columns[stage]}
+              width={columnWidth}
+              isNear={index >= leftmost - 1 && index <= lastInView}
+              onMove={setMovingId}
+            />
+          ))}
+        </ScrollView>
+        {isEmpty && (
+          <View style={styles.hint}>
+            {searched ? (
+              <EmptyState
+                icon="magnify"
+                title="No property matches your search"
+              />
+            ) : (
+              <EmptyState
+                icon="office-building-outline"
+                title="No properties yet – add your first"
+              />
+            )}
+          </View>
+        )}
+      </View>
+      <AddButton
+        label="Add property"
+        onPress={() => navigation.navigate("PropertyEdit")}
+      />
+      {movingId && (
+        <MoveSheet
+          propertyId={movingId}
+          columns={columns}
+          onMoved={showStage}
+          onClose={closeSheet}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The browser ignores snapToInterval.
+  snapping: Platform.select({
+    web: { scrollSnapType: "x mandatory" },
+    default: {},
+  }),
+  columns: { paddingRight: PEEK },
+  hint: {
+    ...StyleSheet.absoluteFillObject,
+    padding: space.l,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,82 @@
+import { calculate, currencyOf } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { Pressable, StyleSheet, Text, View } from "react-native";
+import { useReorderableDrag } from "react-native-reorderable-list";
+import { useSelector } from "react-redux";
+import { selectDeal } from "../../reducers/deals";
+import { format } from "../Common/format";
+import { IconButton } from "../Common/IconButton";
+import { RADIUS, TOUCH_SIZE, layout, space, text } from "../Common/theme";
+import { FactorGauge } from "./FactorGauge";
+import { holdScrolling } from "./holdScrolling";
+
+export const LONG_PRESS_MS = 400;
+
+export const Card = memo(function Card({ propertyId, onMove }) {
+  const navigation = useNavigation();
+  const drag = useReorderableDrag();
+  const deal = useSelector((state) => selectDeal(state, propertyId));
+  if (!deal) return null;
+
+  const { title, city, country, purchasePrice } = deal.property;
+  const { factor } = calculate(deal, "current");
+  const price = format.money(purchasePrice, currencyOf(country));
+
+  return (
+    <View role="group" aria-label={title} style={styles.card}>
+      <Pressable
+        role="button"
+        aria-label={[title, city, price, `factor ${format.factor(factor)}`]
+          .filter(Boolean)
+          .join(", ")}
+        onPress={() => navigation.navigate("Property", { propertyId })}
+        delayLongPress={LONG_PRESS_MS}
+        onLongPress={() => {
+          holdScrolling();
+          drag();
+        }}
+        style={({ pressed }) => [styles.face, pressed && layout.pressed]}
+      >
+        <View style={styles.names}>
+          <Text numberOfLines={2} style={text.strong}>
+            {title}
+          </Text>
+          <Text numberOfLines={1} style={text.muted}>
+            {city || "No city"}
+          </Text>
+        </View>
+        <View style={styles.figures}>
+          <Text style={styles.price}>{price}</Text>
+          <FactorGauge factor={factor} />
+        </View>
+      </Pressable>
+      <IconButton
+        label="Move to…"
+        icon="swap-horizontal"
+        onPress={() => onMove(propertyId)}
+        style={styles.move}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { ...layout.card, margin: space.xs },
+  face: {
+    gap: space.s,
+    padding: space.m,
+    borderRadius: RADIUS,
+    userSelect: "none",
+  },
+  names: { gap: 2, paddingRight: TOUCH_SIZE - space.m },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.s,
+  },
+  price: { ...text.figure, fontSize: 18 },
+  move: { position: "absolute", top: 0, right: 0 },
+});

@@ -1,0 +1,42 @@
+import { STAGES } from "@acquisition-crm/core";
+import { memo, useState } from "react";
+import { Platform, StyleSheet, Text, View } from "react-native";
+import { shallowEqual } from "react-redux";
+import { space, text } from "../Common/theme";
+import { CardList } from "./CardList";
+
+function StageColumn({ stage, ids, width, isNear, onMove }) {
+  // Cards mount when their column first comes near, which keeps a large board quick to open.
+  const [wasNear, setWasNear] = useState(isNear);
+  if (isNear && !wasNear) setWasNear(true);
+
+  return (
+    <View
+      role="group"
+      aria-label={`${STAGES[stage]} column`}
+      style={[styles.column, { width }]}
+    >
+      <Text role="heading" style={styles.heading}>
+        {STAGES[stage]}
+      </Text>
+      {wasNear && ids.length > 0 && <CardList ids={ids} onMove={onMove} />}
+    </View>
+  );
+}
+
+export const Column = memo(
+  StageColumn,
+  ({ ids: idsBefore, ...before }, { ids, ...after }) =>
+    shallowEqual(before, after) && shallowEqual(idsBefore, ids),
+);
+
+const styles = StyleSheet.create({
+  column: Platform.select({ web: { scrollSnapAlign: "start" }, default: {} }),
+  heading: {
+    ...text.muted,
+    fontWeight: "700",
+    paddingLeft: space.l,
+    paddingTop: space.m,
+    paddingBottom: space.xs,
+  },
+});

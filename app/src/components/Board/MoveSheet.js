@@ -1,0 +1,43 @@
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { moveToPlaceOf } from "../../actions/properties";
+import { Button } from "../Common/Button";
+import { StageSheet } from "../Common/StageSheet";
+import { layout, space } from "../Common/theme";
+
+/** A card's "Move to…", with a way to reorder for those who cannot drag. */
+export function MoveSheet({ propertyId, columns, onMoved, onClose }) {
+  const dispatch = useDispatch();
+  const column =
+    Object.values(columns).find((ids) => ids.includes(propertyId)) ?? [];
+
+  function stepButton(label, icon, step) {
+    const neighbour = column[column.indexOf(propertyId) + step];
+    const move = () => {
+      onClose();
+      dispatch(moveToPlaceOf(propertyId, neighbour));
+    };
+    return (
+      <Button
+        label={label}
+        icon={icon}
+        disabled={!neighbour}
+        onPress={move}
+        style={layout.fill}
+      />
+    );
+  }
+
+  return (
+    <StageSheet propertyId={propertyId} onMoved={onMoved} onClose={onClose}>
+      <View style={styles.steps}>
+        {stepButton("Move up", "arrow-up", -1)}
+        {stepButton("Move down", "arrow-down", 1)}
+      </View>
+    </StageSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: { ...layout.row, gap: space.s, padding: space.m },
+});

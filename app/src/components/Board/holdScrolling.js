@@ -1,0 +1,2 @@
+/** On the phones, the drag's own gesture already keeps the list from scrolling. */
+export function holdScrolling() {}

@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native";
+import { Button as PaperButton } from "react-native-paper";
+import { RADIUS, TOUCH_SIZE, colors, space } from "./theme";
+
+/** `mode` is "contained" for a screen's main action, "outlined" or "text". */
+export function Button({
+  label,
+  mode = "outlined",
+  destructive,
+  style,
+  ...props
+}) {
+  return (
+    <PaperButton
+      mode={mode}
+      accessibilityLabel={label}
+      theme={destructive ? { colors: { primary: colors.negative } } : undefined}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={[styles.label, !props.icon && styles.narrowLabel]}
+      maxFontSizeMultiplier={1.4}
+      {...props}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS },
+  content: { minHeight: TOUCH_SIZE },
+  label: { fontSize: 15 },
+  narrowLabel: { marginHorizontal: space.m },
+});

@@ -1,0 +1,30 @@
+import { useController } from "react-hook-form";
+import { TextField, keypadFor } from "./TextField";
+
+/**
+ * One field of a form. It is a TextField, or with `as` any control that takes `value`,
+ * `onChange` and `error`. The return key moves on to the field `next`.
+ */
+export function FormField({ form, name, as: Control, next, ...props }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const shared = { value: field.value, error: fieldState.error?.message };
+  if (Control)
+    return <Control {...shared} onChange={field.onChange} {...props} />;
+
+  const kind = form.numbers?.[name];
+  return (
+    <TextField
+      ref={field.ref}
+      {...shared}
+      {...(kind && keypadFor(kind))}
+      {...(next && {
+        enterKeyHint: "next",
+        blurOnSubmit: false,
+        onSubmitEditing: () => form.setFocus(next),
+      })}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      {...props}
+    />
+  );
+}

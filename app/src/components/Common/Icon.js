@@ -1,0 +1,18 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { colors } from "./theme";
+
+/** Decoration: the control around it carries the name. */
+export function Icon({ name, size = 24, color = colors.muted }) {
+  return (
+    <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} />
+  );
+}
+
+/** A bottom tab's options. Its name stays when its label is dropped. */
+export const tabNamed = (title, icon) => ({
+  title,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ color, size }) => (
+    <Icon name={icon} color={color} size={size} />
+  ),
+});

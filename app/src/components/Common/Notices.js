@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDispatch, useSelector } from "react-redux";
+import { noticeDismissed, selectNotice } from "../../reducers/notice";
+import { layout } from "./theme";
+
+const NOTICE_MS = 3000;
+
+/** At the top, where neither the keyboard nor a screen's main buttons are. */
+export function Notices() {
+  const dispatch = useDispatch();
+  const notice = useSelector(selectNotice);
+  const { top } = useSafeAreaInsets();
+  if (!notice) return null;
+
+  const dismiss = () => dispatch(noticeDismissed());
+  return (
+    <Snackbar
+      visible
+      key={notice.message}
+      duration={notice.isProblem ? Infinity : NOTICE_MS}
+      action={notice.isProblem ? { label: "OK" } : undefined}
+      onDismiss={dismiss}
+      wrapperStyle={[styles.wrapper, { top }]}
+    >
+      {notice.message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { ...layout.readable, bottom: "auto", paddingBottom: 0 },
+});

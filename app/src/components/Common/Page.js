@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import { colors, layout, space } from "./theme";
+import { useBottomInset } from "./useBottomInset";
+
+/**
+ * A scrolling screen that keeps the focused field clear of the keyboard. `header` stays on top;
+ * `footer` holds the main buttons and rides on the keyboard.
+ */
+export function Page({ header, footer, children }) {
+  const inset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={layout.fill}>
+      {header}
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + space.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          !footer && { paddingBottom: inset + space.l },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: inset }}
+          style={[styles.bar, { paddingBottom: inset }]}
+        >
+          <View
+            style={styles.footer}
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...layout.readable, padding: space.m, gap: space.m },
+  bar: {
+    backgroundColor: colors.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
+  footer: { ...layout.readable, padding: space.m, gap: space.s },
+});

@@ -1,0 +1,20 @@
+import { FlatList, StyleSheet } from "react-native";
+import { ADD_BUTTON_ROOM } from "./AddButton";
+import { layout } from "./theme";
+
+/** A virtualised list at a readable width. Pass `as={SectionList}` for one with headings. */
+export function RowList({ as: List = FlatList, empty, ...props }) {
+  return (
+    <List
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.content}
+      windowSize={5}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...layout.readable, flexGrow: 1, paddingBottom: ADD_BUTTON_ROOM },
+});

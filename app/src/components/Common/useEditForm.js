@@ -1,0 +1,60 @@
+import { useRef } from "react";
+import { useForm } from "react-hook-form";
+import { fromTexts, resolved, toTexts } from "./formValues";
+import { useLeaveGuard } from "./useLeaveGuard";
+
+/**
+ * A form that opens with `initial`, reads numbers as people type them, and asks before edits are
+ * left behind. `validate(values)` gives `{ field: message }` or null.
+ */
+export function useEditForm({ initial, numbers = {}, validate }) {
+  const opened = useRef(toTexts(initial, numbers));
+  const saving = useRef(false);
+  const form = useForm({
+    defaultValues: opened.current,
+    mode: "onTouched",
+    resolver(texts) {
+      const { values, problems } = fromTexts(texts, numbers);
+      return resolved(values, { ...validate(values), ...problems });
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  function changesIn(values) {
+    const before = fromTexts(opened.current, numbers).values;
+    return Object.fromEntries(
+      Object.entries(values).filter(([name, value]) => value !== before[name]),
+    );
+  }
+
+  return {
+    control: form.control,
+    setFocus: form.setFocus,
+    numbers,
+
+    /** Starts afresh with other values, as after "Save and add next". */
+    reopen(values, focusedField) {
+      form.setFocus(focusedField);
+      opened.current = toTexts(values, numbers);
+      form.reset(opened.current, { keepFieldsRef: true });
+      allowLeaving(false);
+    },
+
+    /**
+     * A button's handler. `save({ values, changes })` resolves to whether it worked; `changes`
+     * holds what differs from the opening values. `then(values)` runs after a success.
+     */
+    submit: (save, then) =>
+      form.handleSubmit(async (values) => {
+        if (saving.current) return;
+        saving.current = true;
+        const saved = await save({
+          values,
+          changes: changesIn(values),
+        }).finally(() => (saving.current = false));
+        if (!saved) return;
+        allowLeaving();
+        then(values);
+      }),
+  };
+}

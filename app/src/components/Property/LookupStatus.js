@@ -1,0 +1,45 @@
+import { addressKey, awaitsLookup, hasAddress } from "@acquisition-crm/core";
+import { useDispatch, useSelector } from "react-redux";
+import { locateProperty } from "../../actions/places";
+import { selectLookup } from "../../reducers/places";
+import { selectInDemo } from "../../reducers/session";
+import { Button } from "../Common/Button";
+import { Callout } from "../Common/Callout";
+
+/** Why a property has no position. */
+export function LookupStatus({ property }) {
+  const dispatch = useDispatch();
+  const inDemo = useSelector(selectInDemo);
+  const latest = useSelector((state) => selectLookup(state, property.id));
+  const lookup = latest?.address === addressKey(property) ? latest : null;
+
+  if (!hasAddress(property)) return null;
+  if (inDemo)
+    return (
+      <Callout
+        icon="map-marker-off-outline"
+        message="Sign in to locate this address"
+      />
+    );
+  if (lookup && !lookup.cause)
+    return (
+      <Callout icon="map-search-outline" message="Locating the address…" />
+    );
+
+  const cause = [
+    lookup?.cause,
+    awaitsLookup(property) && "It is looked up after the next sync.",
+  ];
+  return (
+    <Callout
+      message="Address not found – check and retry"
+      detail={cause.filter(Boolean).join(" ")}
+    >
+      <Button
+        mode="text"
+        label="Retry"
+        onPress={() => dispatch(locateProperty(property.id))}
+      />
+    </Callout>
+  );
+}

@@ -1,0 +1,128 @@
+import {
+  STAGES,
+  calculate,
+  counted,
+  countryName,
+  currencyOf,
+  formatAddress,
+  hasAddress,
+  positionOf,
+} from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Text, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { deleteRecord } from "../../actions/records";
+import { ActionRow } from "../Common/ActionRow";
+import { Button } from "../Common/Button";
+import { useConfirm } from "../Common/ConfirmProvider";
+import { format } from "../Common/format";
+import { Page } from "../Common/Page";
+import { Section } from "../Common/Section";
+import { StageSheet } from "../Common/StageSheet";
+import { text } from "../Common/theme";
+import { useDeal } from "../Common/useDeal";
+import { ValueRow } from "../Common/ValueRow";
+import { LookupStatus } from "./LookupStatus";
+import { StaticMap } from "./StaticMap";
+import { useMapLinks } from "./useMapLinks";
+
+export function Overview() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [moving, setMoving] = useState(false);
+
+  const deal = useDeal();
+  const { property, units } = deal;
+  const { id: propertyId, country } = property;
+  const position = positionOf(property);
+  const links = useMapLinks(position);
+  const figures = calculate(deal, "current");
+  const money = (value) => format.money(value, currencyOf(country));
+
+  async function remove() {
+    const agreed = await confirm({
+      title: "Delete this property?",
+      message: `${property.title} is deleted on all your devices, with its units, viewings, photos and voice notes. Contacts are kept.`,
+      action: "Delete",
+      destructive: true,
+    });
+    if (agreed && (await dispatch(deleteRecord("Property", propertyId))))
+      navigation.popToTop();
+  }
+
+  return (
+    <Page>
+      <StaticMap position={position} url={links?.staticMapUrl} />
+      {!position && <LookupStatus property={property} />}
+      <Section>
+        <View>
+          <Text style={text.price}>{money(property.purchasePrice)}</Text>
+          <Text style={text.muted}>
+            {hasAddress(property)
+              ? [formatAddress(property), countryName(country)]
+                  .filter(Boolean)
+                  .join(", ")
+              : "No address yet"}
+          </Text>
+        </View>
+        <ActionRow
+          actions={[
+            {
+              label: "Street view",
+              icon: "google-street-view",
+              disabled: !links,
+              onPress: () => navigation.navigate("StreetView", { propertyId }),
+            },
+            {
+              label: "Move to…",
+              icon: "swap-horizontal",
+              onPress: () => setMoving(true),
+            },
+            {
+              label: "Edit",
+              icon: "pencil-outline",
+              onPress: () =>
+                navigation.navigate("PropertyEdit", { propertyId }),
+            },
+          ]}
+        />
+        <ValueRow label="Stage" value={STAGES[property.stage]} />
+      </Section>
+      <Section title="Key figures">
+        <ValueRow label="Factor" value={format.factor(figures.factor)} />
+        <ValueRow
+          label="Gross yield"
+          value={format.percent(figures.grossYieldPct)}
+        />
+        <ValueRow
+          label="Net yield"
+          value={format.percent(figures.netYieldPct)}
+          negative={figures.netYieldPct < 0}
+        />
+        <ValueRow
+          label="Cash flow per month"
+          value={money(figures.cashFlow)}
+          negative={figures.cashFlow < 0}
+        />
+        <ValueRow label="Annual rent" value={money(figures.annualRent)} />
+      </Section>
+      <Section title="Building">
+        <ValueRow label="Units" value={counted(units.length, "unit")} />
+        <ValueRow label="Area" value={format.area(figures.area || null)} />
+        <ValueRow label="Year built" value={property.yearBuilt ?? "—"} />
+        <ValueRow label="Plot area" value={format.area(property.plotArea)} />
+      </Section>
+      <Button
+        mode="text"
+        destructive
+        label="Delete property"
+        onPress={remove}
+      />
+      {moving && (
+        <StageSheet propertyId={propertyId} onClose={() => setMoving(false)} />
+      )}
+    </Page>
+  );
+}

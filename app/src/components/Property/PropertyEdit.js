@@ -1,0 +1,155 @@
+import { COUNTRIES, currencyOf, validateFields } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useDispatch, useSelector } from "react-redux";
+import { v4 as newId } from "uuid";
+import { saveProperty } from "../../actions/properties";
+import { selectProperty } from "../../reducers/deals";
+import { Button } from "../Common/Button";
+import { FieldPair } from "../Common/FieldPair";
+import { deviceCountry } from "../Common/format";
+import { FormField } from "../Common/FormField";
+import { valuesOf } from "../Common/formValues";
+import { Gone } from "../Common/Gone";
+import { Page } from "../Common/Page";
+import { PickerField } from "../Common/PickerField";
+import { Section } from "../Common/Section";
+import { useEditForm } from "../Common/useEditForm";
+
+const NUMBERS = {
+  purchasePrice: "money",
+  yearBuilt: "integer",
+  plotArea: "area",
+  landValuePerM2: "money",
+};
+const FIELDS = [
+  "title",
+  "street",
+  "number",
+  "postcode",
+  "city",
+  "country",
+  ...Object.keys(NUMBERS),
+];
+
+const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name, native }) => ({
+  id: code,
+  title: name,
+  detail: native === name ? code : `${native} · ${code}`,
+})).sort((a, b) => (a.title < b.title ? -1 : 1));
+
+export function PropertyEdit({ route }) {
+  const propertyId = route.params?.propertyId;
+  const property = useSelector((state) => selectProperty(state, propertyId));
+  return propertyId && !property ? (
+    <Gone noun="property" />
+  ) : (
+    <PropertyForm property={property} />
+  );
+}
+
+function PropertyForm({ property }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [id] = useState(property?.id ?? newId);
+  const form = useEditForm({
+    initial: valuesOf(property ?? { country: deviceCountry }, FIELDS),
+    numbers: NUMBERS,
+    validate: (values) => validateFields("Property", values),
+  });
+  const currency = currencyOf(
+    useWatch({ control: form.control, name: "country" }),
+  );
+
+  const save = form.submit(
+    ({ values, changes }) =>
+      dispatch(saveProperty(id, property ? changes : values)),
+    () =>
+      property
+        ? navigation.goBack()
+        : navigation.replace("Property", { propertyId: id }),
+  );
+
+  return (
+    <Page footer={<Button mode="contained" label="Save" onPress={save} />}>
+      <Section>
+        <FormField
+          form={form}
+          name="title"
+          label="Title"
+          next="purchasePrice"
+        />
+        <FormField
+          form={form}
+          name="purchasePrice"
+          label="Purchase price"
+          unit={currency}
+          next="street"
+        />
+      </Section>
+      <Section title="Address">
+        <FieldPair shares={[5, 2]}>
+          <FormField
+            form={form}
+            name="street"
+            label="Street"
+            autoCorrect={false}
+            next="number"
+          />
+          <FormField
+            form={form}
+            name="number"
+            label="Number"
+            autoCorrect={false}
+            next="postcode"
+          />
+        </FieldPair>
+        <FieldPair shares={[3, 5]}>
+          <FormField
+            form={form}
+            name="postcode"
+            label="Postcode"
+            autoCapitalize="characters"
+            autoCorrect={false}
+            next="city"
+          />
+          <FormField form={form} name="city" label="City" autoCorrect={false} />
+        </FieldPair>
+        <FormField
+          form={form}
+          name="country"
+          label="Country"
+          as={PickerField}
+          options={COUNTRY_OPTIONS}
+        />
+      </Section>
+      <Section title="Building and land">
+        <FieldPair>
+          <FormField
+            form={form}
+            name="yearBuilt"
+            label="Year built"
+            placeholder="Optional"
+            next="plotArea"
+          />
+          <FormField
+            form={form}
+            name="plotArea"
+            label="Plot area"
+            placeholder="Optional"
+            unit="m²"
+            next="landValuePerM2"
+          />
+        </FieldPair>
+        <FormField
+          form={form}
+          name="landValuePerM2"
+          label="Land value per m²"
+          placeholder="Optional"
+          unit={currency}
+        />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { useSelector } from "react-redux";
+import { selectIsOnline } from "../../reducers/sync";
+import { Icon } from "../Common/Icon";
+import { RADIUS, colors, space, text } from "../Common/theme";
+import { approximateNote } from "./approximateNote";
+
+/** The map picture, over a placeholder tile that shows while there is none. */
+export function StaticMap({ position, url }) {
+  const online = useSelector(selectIsOnline);
+  // A picture that failed gets another try when the connection changes.
+  const attempt = `${url} ${online}`;
+  const [failedAttempt, setFailedAttempt] = useState(null);
+  const shown = Boolean(url) && failedAttempt !== attempt;
+
+  return (
+    <View style={[styles.tile, position ? styles.full : styles.slim]}>
+      <Icon
+        name={position ? "map-marker" : "map-outline"}
+        size={32}
+        color={colors.plum}
+      />
+      {position && !shown && (
+        <Text style={text.muted}>
+          {online ? "No map picture" : "The map needs a connection"} ·{" "}
+          {position.lat.toFixed(5)}, {position.lng.toFixed(5)}
+        </Text>
+      )}
+      {shown && (
+        <Image
+          source={url}
+          accessible
+          accessibilityLabel="Map of the property"
+          onError={() => setFailedAttempt(attempt)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {position && !position.exact && (
+        <Text style={styles.note}>{approximateNote(position)}</Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xs,
+    borderRadius: RADIUS,
+    overflow: "hidden",
+    backgroundColor: colors.plumTint,
+  },
+  full: { aspectRatio: 2 },
+  slim: { height: 72 },
+  note: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    fontSize: 13,
+    color: colors.caution,
+    backgroundColor: colors.cautionTint,
+  },
+});

@@ -1,0 +1,34 @@
+import { positionOf } from "@acquisition-crm/core";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import { selectProperty } from "../../reducers/deals";
+import { Callout } from "../Common/Callout";
+import { EmptyState } from "../Common/EmptyState";
+import { layout } from "../Common/theme";
+import { WebPage } from "../Common/WebPage";
+import { approximateNote } from "./approximateNote";
+import { useMapLinks } from "./useMapLinks";
+
+export function StreetView({ route }) {
+  const property = useSelector((state) =>
+    selectProperty(state, route.params.propertyId),
+  );
+  const position = property && positionOf(property);
+  const links = useMapLinks(position);
+
+  if (!links) {
+    return (
+      <EmptyState
+        icon="google-street-view"
+        title="No street view"
+        hint="It needs a located address and a connection."
+      />
+    );
+  }
+  return (
+    <View style={layout.fill}>
+      {!position.exact && <Callout message={approximateNote(position)} />}
+      <WebPage name="street view" url={links.streetViewUrl} />
+    </View>
+  );
+}

@@ -1,0 +1,183 @@
+import {
+  UNIT_TYPES,
+  calculate,
+  currencyOf,
+  nextUnitLabel,
+  validateFields,
+} from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { v4 as newId } from "uuid";
+import { deleteRecord, saveEdits } from "../../actions/records";
+import { selectDeal } from "../../reducers/deals";
+import { Button } from "../Common/Button";
+import { Choices } from "../Common/Choices";
+import { useConfirm } from "../Common/ConfirmProvider";
+import { FieldPair } from "../Common/FieldPair";
+import { FormField } from "../Common/FormField";
+import { fromTexts, valuesOf } from "../Common/formValues";
+import { Gone } from "../Common/Gone";
+import { KeyFigures } from "../Common/KeyFigures";
+import { Page } from "../Common/Page";
+import { Section } from "../Common/Section";
+import { layout, space } from "../Common/theme";
+import { useEditForm } from "../Common/useEditForm";
+
+const NUMBERS = { area: "area", currentRent: "money", targetRent: "money" };
+const FIELDS = ["label", "type", ...Object.keys(NUMBERS)];
+
+export function UnitEdit({ route }) {
+  const { propertyId, unitId } = route.params;
+  const deal = useSelector((state) => selectDeal(state, propertyId));
+  const unit = deal?.units.find(({ id }) => id === unitId);
+  return !deal || (unitId && !unit) ? (
+    <Gone noun="unit" />
+  ) : (
+    <UnitForm deal={deal} unit={unit} />
+  );
+}
+
+/** The deal's figures with the unit as typed. Text that cannot be read counts as it was stored. */
+function FiguresWithDraft({ form, deal, unit }) {
+  const { values } = fromTexts(useWatch({ control: form.control }), NUMBERS);
+  const units = [
+    ...deal.units.filter(({ id }) => id !== unit.id),
+    { ...unit, ...values },
+  ];
+  return (
+    <KeyFigures
+      figures={calculate({ ...deal, units }, "current")}
+      currency={currencyOf(deal.property.country)}
+    />
+  );
+}
+
+function UnitForm({ deal, unit }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { property, units } = deal;
+  const currency = currencyOf(property.country);
+  const [id, setId] = useState(unit?.id ?? newId);
+  const form = useEditForm({
+    initial: valuesOf(
+      unit ?? { label: nextUnitLabel(units), type: "residential" },
+      FIELDS,
+    ),
+    numbers: NUMBERS,
+    validate: (values) => validateFields("Unit", values),
+  });
+
+  const store = ({ values, changes }) =>
+    dispatch(
+      saveEdits({
+        entity: "Unit",
+        id,
+        fields: unit ? changes : { ...values, propertyId: property.id },
+      }),
+    );
+  const save = form.submit(store, () => navigation.goBack());
+  const saveAndAddNext = form.submit(store, ({ label, type }) => {
+    setId(newId());
+    form.reopen(
+      valuesOf(
+        { label: nextUnitLabel([...units, { label }], label), type },
+        FIELDS,
+      ),
+      "area",
+    );
+  });
+
+  async function remove() {
+    const message = `${unit.label} and its rent leave this property's figures.`;
+    if (
+      !(await confirm({
+        title: "Delete this unit?",
+        message,
+        action: "Delete",
+        destructive: true,
+      }))
+    )
+      return;
+    if (await dispatch(deleteRecord("Unit", id))) navigation.goBack();
+  }
+
+  return (
+    <Page
+      header={
+        <FiguresWithDraft form={form} deal={deal} unit={unit ?? { id }} />
+      }
+      footer={
+        <View style={styles.buttons}>
+          {!unit && (
+            <Button
+              label="Save and add next"
+              onPress={saveAndAddNext}
+              style={styles.button}
+            />
+          )}
+          <Button
+            mode="contained"
+            label="Save"
+            onPress={save}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <Section>
+        <FieldPair>
+          <FormField
+            form={form}
+            name="label"
+            label="Label"
+            selectTextOnFocus
+            next="area"
+          />
+          <FormField
+            form={form}
+            name="area"
+            label="Area"
+            unit="m²"
+            next="currentRent"
+          />
+        </FieldPair>
+        <FieldPair>
+          <FormField
+            form={form}
+            name="currentRent"
+            label="Current rent"
+            unit={currency}
+            hint="Per month"
+            next="targetRent"
+          />
+          <FormField
+            form={form}
+            name="targetRent"
+            label="Target rent"
+            unit={currency}
+            hint="Blank: as current"
+          />
+        </FieldPair>
+        <FormField
+          form={form}
+          name="type"
+          label="Type"
+          as={Choices}
+          options={UNIT_TYPES}
+        />
+      </Section>
+      {unit && (
+        <Button mode="text" destructive label="Delete unit" onPress={remove} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { ...layout.row, flexWrap: "wrap", gap: space.s },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,101 @@
+import {
+  UNIT_TYPES,
+  calculate,
+  counted,
+  currencyOf,
+  rentOf,
+  rentPerArea,
+  totalRent,
+} from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, Text, View } from "react-native";
+import { AddButton } from "../Common/AddButton";
+import { Avatar } from "../Common/Avatar";
+import { EmptyState } from "../Common/EmptyState";
+import { format } from "../Common/format";
+import { KeyFigures } from "../Common/KeyFigures";
+import { ListRow } from "../Common/ListRow";
+import { RowList } from "../Common/RowList";
+import { layout, text } from "../Common/theme";
+import { useDeal } from "../Common/useDeal";
+
+const ICONS = {
+  residential: "home-outline",
+  commercial: "storefront-outline",
+  parking: "parking",
+  garage: "garage",
+};
+
+function RentRow({ kind, area, rent, target, currency, ...row }) {
+  const size =
+    area > 0 &&
+    `${format.area(area)} · ${format.moneyPerArea(rentPerArea(rent, area), currency)}`;
+
+  return (
+    <ListRow
+      {...row}
+      detail={[kind, size].filter(Boolean).join("\n")}
+      trailing={
+        <View style={styles.rents}>
+          <Text style={text.figure}>{format.money(rent, currency)}</Text>
+          <Text style={text.small}>
+            Target {format.money(target, currency)}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+export function Units() {
+  const navigation = useNavigation();
+  const deal = useDeal();
+  const { property, units } = deal;
+  const currency = currencyOf(property.country);
+  const figures = calculate(deal, "current");
+  const edit = (params) =>
+    navigation.navigate("UnitEdit", { propertyId: property.id, ...params });
+
+  return (
+    <View style={layout.fill}>
+      <KeyFigures figures={figures} currency={currency} />
+      <RowList
+        data={units}
+        renderItem={({ item: unit }) => (
+          <RentRow
+            title={unit.label}
+            leading={<Avatar icon={ICONS[unit.type]} />}
+            kind={UNIT_TYPES[unit.type]}
+            area={unit.area}
+            rent={rentOf(unit, "current")}
+            target={unit.targetRent}
+            currency={currency}
+            onPress={() => edit({ unitId: unit.id })}
+          />
+        )}
+        ListFooterComponent={
+          units.length > 0 && (
+            <RentRow
+              title="Total per month"
+              kind={counted(units.length, "unit")}
+              area={figures.area}
+              rent={figures.monthlyRent}
+              target={totalRent(units, "target")}
+              currency={currency}
+            />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="door"
+            title="No units yet"
+            hint="Add each flat, shop and parking space with its rent to see the figures."
+          />
+        }
+      />
+      <AddButton label="Add unit" onPress={() => edit()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rents: { alignItems: "flex-end", gap: 2 } });

@@ -1,0 +1,80 @@
+import { fieldErrors } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useForm } from "react-hook-form";
+import { useSelector } from "react-redux";
+import { selectSession } from "../../reducers/session";
+import { Button } from "../Common/Button";
+import { Callout } from "../Common/Callout";
+import { FormField } from "../Common/FormField";
+import { resolved } from "../Common/formValues";
+import { ListRow } from "../Common/ListRow";
+import { Page } from "../Common/Page";
+import { Section } from "../Common/Section";
+
+/** E-mail address and password. `onSubmit(values)` rejects with what the server said. */
+export function AccountForm({ action, schema, passwordProps, onSubmit }) {
+  const navigation = useNavigation();
+  const { serverUrl } = useSelector(selectSession);
+  const form = useForm({
+    defaultValues: { email: "", password: "" },
+    resolver(texts) {
+      const { data = {}, error } = schema.safeParse(texts);
+      return resolved(data, error && fieldErrors(error));
+    },
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  const submit = form.handleSubmit(async (values) => {
+    if (!serverUrl)
+      return form.setError("root", {
+        message: "Enter the address of your server first.",
+      });
+    await onSubmit(values).catch(({ code, message }) =>
+      form.setError(code === "email_taken" ? "email" : "root", { message }),
+    );
+  });
+
+  return (
+    <Page
+      footer={
+        <Button
+          mode="contained"
+          label={action}
+          disabled={isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      {errors.root && <Callout message={errors.root.message} />}
+      <Section>
+        <FormField
+          form={form}
+          name="email"
+          label="E-mail"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          next="password"
+        />
+        <FormField
+          form={form}
+          name="password"
+          label="Password"
+          secureTextEntry
+          autoCapitalize="none"
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+          {...passwordProps}
+        />
+      </Section>
+      <Section flush>
+        <ListRow
+          title="Server"
+          detail={serverUrl ?? "Not set"}
+          onPress={() => navigation.navigate("ServerAddress")}
+        />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { retryOpening } from "../../actions/session";
+import { Button } from "../Common/Button";
+import { EmptyState } from "../Common/EmptyState";
+import { colors } from "../Common/theme";
+
+/** Stands in for the screens while stored data opens, and says why if it does not. */
+export function Opening({ problem }) {
+  const dispatch = useDispatch();
+
+  return (
+    <View style={styles.screen}>
+      {problem && (
+        <EmptyState
+          icon="database-alert-outline"
+          title="Your data could not be opened"
+          hint={problem}
+        >
+          <Button
+            mode="contained"
+            label="Try again"
+            onPress={() => dispatch(retryOpening())}
+          />
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+});

@@ -1,0 +1,43 @@
+import { readServerUrl } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch, useSelector } from "react-redux";
+import { chooseServer } from "../../actions/session";
+import { selectSession } from "../../reducers/session";
+import { Button } from "../Common/Button";
+import { FormField } from "../Common/FormField";
+import { Page } from "../Common/Page";
+import { Section } from "../Common/Section";
+import { useEditForm } from "../Common/useEditForm";
+
+const validate = ({ address }) =>
+  readServerUrl(address ?? "")
+    ? null
+    : { address: "Enter an address like https://crm.example.com" };
+
+export function ServerAddress() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { serverUrl } = useSelector(selectSession);
+  const form = useEditForm({ initial: { address: serverUrl }, validate });
+  const save = form.submit(
+    ({ values }) => dispatch(chooseServer(readServerUrl(values.address))),
+    () => navigation.goBack(),
+  );
+
+  return (
+    <Page footer={<Button mode="contained" label="Save" onPress={save} />}>
+      <Section>
+        <FormField
+          form={form}
+          name="address"
+          label="Server address"
+          hint="Your account and its data live on a server that you or your company run."
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={save}
+        />
+      </Section>
+    </Page>
+  );
+}

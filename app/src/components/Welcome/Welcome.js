@@ -1,0 +1,89 @@
+import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDispatch } from "react-redux";
+import mark from "../../../assets/mark.png";
+import { enterDemo } from "../../actions/session";
+import { Button } from "../Common/Button";
+import { colors, layout, space } from "../Common/theme";
+
+export function Welcome() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+
+  return (
+    <ScrollView
+      bounces={false}
+      style={styles.screen}
+      contentContainerStyle={styles.content}
+    >
+      <View style={[styles.brand, { paddingTop: top }]}>
+        <Image source={mark} accessibilityLabel="" style={styles.mark} />
+        <Text role="heading" style={styles.name}>
+          Acquisition CRM
+        </Text>
+        <Text style={styles.use}>
+          View a building, run the numbers and know your offer, with or without
+          reception.
+        </Text>
+      </View>
+      <View style={styles.choices}>
+        <Button
+          mode="contained"
+          label="Sign in"
+          onPress={() => navigation.navigate("SignIn")}
+        />
+        <Button
+          label="Create account"
+          onPress={() => navigation.navigate("Register")}
+        />
+        <Button label="Try demo" onPress={() => dispatch(enterDemo())} />
+        <Button
+          mode="text"
+          label="Server"
+          onPress={() => navigation.navigate("ServerAddress")}
+          style={[styles.server, { marginBottom: bottom }]}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.card },
+  content: { flexGrow: 1 },
+  brand: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.s,
+    paddingHorizontal: space.xl,
+    paddingBottom: space.xl,
+    backgroundColor: colors.plum,
+  },
+  // The picture has the wide margin of a launcher icon.
+  mark: { width: 220, height: 220, marginTop: -space.xl, marginBottom: -56 },
+  name: {
+    fontSize: 28,
+    fontWeight: "600",
+    color: colors.onPlum,
+    textAlign: "center",
+  },
+  use: {
+    maxWidth: 320,
+    fontSize: 16,
+    lineHeight: 23,
+    color: colors.onPlumMuted,
+    textAlign: "center",
+  },
+  choices: {
+    ...layout.readable,
+    maxWidth: 420,
+    gap: space.m,
+    padding: space.xl,
+    paddingBottom: space.s,
+  },
+  server: { alignSelf: "center" },
+});

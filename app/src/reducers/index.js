@@ -1,0 +1,30 @@
+import { combineReducers, configureStore } from "@reduxjs/toolkit";
+import { noticeReducer } from "./notice";
+import { placesReducer } from "./places";
+import { recordsReducer } from "./records";
+import { sessionChanging, sessionReducer } from "./session";
+import { syncReducer } from "./sync";
+import { uploadsReducer } from "./uploads";
+import { viewingsReducer } from "./viewings";
+
+const slices = combineReducers({
+  notice: noticeReducer,
+  places: placesReducer,
+  records: recordsReducer,
+  session: sessionReducer,
+  sync: syncReducer,
+  uploads: uploadsReducer,
+  viewings: viewingsReducer,
+});
+
+// Nothing of one account may be in memory when the next one opens.
+const reducer = (state, action) =>
+  slices(sessionChanging.match(action) ? undefined : state, action);
+
+export const createStore = () =>
+  configureStore({
+    reducer,
+    // These checks walk every record on every action.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }),
+  });

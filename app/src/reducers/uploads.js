@@ -1,0 +1,4 @@
+export const uploadsReducer = (state = {}) => state;
+
+export const selectPendingUploadCount = (state) =>
+  Object.keys(state.uploads).length;

@@ -1,0 +1,14 @@
+// Draws the app's icon and splash picture from app/assets/mark.svg.
+import { fileURLToPath } from "node:url";
+import sharp from "sharp";
+import { colors } from "../app/src/components/Common/colors.js";
+
+const asset = (name) =>
+  fileURLToPath(new URL(`../app/assets/${name}`, import.meta.url));
+
+await sharp(asset("mark.svg")).toFile(asset("mark.png"));
+await sharp(asset("mark.svg"), { density: 144 })
+  .extract({ left: 304, top: 304, width: 1440, height: 1440 })
+  .resize(1024)
+  .flatten({ background: colors.plum })
+  .toFile(asset("icon.png"));
