@@ -69,8 +69,10 @@ async function decodeTrack(track, filePath) {
   const codec = await track.getCodec();
   if (codec === "aac") return decodeAac(track);
   const format = await track.input.getFormat();
+  const file = createReadStream(filePath, { highWaterMark: CHUNK_BYTES });
   return decode(
-    createReadStream(filePath, { highWaterMark: CHUNK_BYTES }),
+    // The decoders expect slice() to copy, and a Buffer's does not.
+    file.map((chunk) => new Uint8Array(chunk)),
     format === OGG && codec === "opus" ? "opus" : DECODER_NAMES.get(format),
   );
 }

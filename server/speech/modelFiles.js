@@ -39,6 +39,17 @@ export function locateModel(modelDir) {
   if (missingPackage)
     return unavailable(`${missingPackage} is not installed`, INSTALL);
 
+  const machine = `${process.platform}/${process.arch}`;
+  if (
+    !existsSync(
+      path.join(packageFolder("onnxruntime-node"), "bin/napi-v6", machine),
+    )
+  )
+    return unavailable(
+      `ONNX Runtime has no build for ${machine}`,
+      "move to 64-bit Linux, Windows or an Apple silicon Mac",
+    );
+
   const directory = modelDir
     ? path.resolve(modelDir)
     : path.join(packageFolder(DEFAULT_MODEL), "models/Xenova/whisper-small");

@@ -8,7 +8,10 @@ import { DECODER, ENCODER } from "./modelFiles.js";
 const SESSION = {
   // Left alone, the runtime counts the machine's cores rather than those this process may use.
   intraOpNumThreads: Math.min(availableParallelism(), 4),
+  // Planning ahead would reserve a second block of the encoder's working memory.
   enableMemPattern: false,
+  // Waiting threads sleep, which leaves the cores to the API.
+  extra: { session: { intra_op: { allow_spinning: "0" } } },
   logSeverityLevel: 3,
 };
 

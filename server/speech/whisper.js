@@ -12,10 +12,9 @@ import { loadNetwork } from "./network.js";
 env.allowRemoteModels = false;
 env.useFSCache = false;
 
-// Footsteps score near Whisper's usual threshold, but sound like no language in particular.
 const NO_SPEECH = 0.6;
-const NO_SPEECH_WHEN_UNSURE = 0.4;
-const SURE_OF_LANGUAGE = 0.8;
+// Enough to settle a close call. Told a wrong language, the model translates.
+const PREVIOUS_LANGUAGE_WEIGHT = 3;
 const PROMPT_TOKENS = 4;
 const TOKENS_PER_SECOND = 15;
 
@@ -37,13 +36,16 @@ export async function loadWhisper(directory) {
   const tokenizer = await AutoTokenizer.from_pretrained(directory);
   const spectrogram = await AutoFeatureExtractor.from_pretrained(directory);
 
-  function recognise(scores) {
+  /** The language that the first step's scores point to, or null if nobody speaks. */
+  function languageOf(scores, previous) {
     const shares = softmax(languages.map((token) => scores[token]));
-    const best = indexOfMax(shares);
-    const sure = shares[best] >= SURE_OF_LANGUAGE;
-    const noSpeech = softmax(scores)[noSpeechToken];
-    const isSpeech = noSpeech <= (sure ? NO_SPEECH : NO_SPEECH_WHEN_UNSURE);
-    return { isSpeech, sure, likeliest: languages[best] };
+    // Footsteps and wind pass the plain threshold, but sound like no language in particular.
+    const threshold = NO_SPEECH * Math.max(...shares);
+    if (softmax(scores)[noSpeechToken] > threshold) return null;
+    const weighted = shares.map((share, i) =>
+      languages[i] === previous ? share * PREVIOUS_LANGUAGE_WEIGHT : share,
+    );
+    return languages[indexOfMax(weighted)];
   }
 
   async function write(scoresAfter, maxTokens) {
@@ -76,9 +78,8 @@ export async function loadWhisper(directory) {
       const scoresAfter = await encode(input_features);
 
       const opening = await scoresAfter(tokens.decoder_start_token_id);
-      const { isSpeech, sure, likeliest } = recognise(opening);
-      if (!isSpeech) return { text: "", finished: true, language: previous };
-      const language = sure ? likeliest : (previous ?? likeliest);
+      const language = languageOf(opening, previous);
+      if (!language) return { text: "", finished: true, language: previous };
       await scoresAfter(language);
       await scoresAfter(tokens.task_to_id.transcribe);
 
