@@ -1,6 +1,7 @@
 // The imported addresses, in a database file of their own that an import replaces whole.
 import { stat } from "node:fs/promises";
 import path from "node:path";
+import { selector } from "./bulkSql.js";
 import { filingKey } from "./spelling.js";
 
 export const FORMAT = 1;
@@ -24,22 +25,25 @@ export const SCHEMA = `
   PRAGMA user_version = ${FORMAT};`;
 
 function tablesOf(db) {
-  const byPostcode = db.prepare(
-    "SELECT * FROM localities WHERE postcodeKey = ?",
+  const rowsOf = (table, condition) => {
+    const columns = db.pragma(`table_info(${table})`).map(({ name }) => name);
+    return selector(db, columns, `${table} WHERE ${condition}`);
+  };
+  const listed = "(SELECT value FROM json_each(?))";
+  const byPostcode = rowsOf("localities", "postcodeKey = ?");
+  const byName = rowsOf(
+    "localities",
+    `id IN (SELECT locality FROM localityNames WHERE key IN ${listed})`,
   );
-  const byName = db.prepare(`
-    SELECT * FROM localities WHERE id IN (
-      SELECT locality FROM localityNames WHERE key IN (SELECT value FROM json_each(?)))`);
-  const onStreet = db.prepare(`
-    SELECT * FROM points
-    WHERE locality IN (SELECT value FROM json_each(?)) AND streetKey = ?`);
-  const withNames = (row) => ({ ...row, names: JSON.parse(row.names) });
+  const onStreet = rowsOf("points", `locality IN ${listed} AND streetKey = ?`);
+  const withNames = (row) =>
+    Object.assign(row, { names: JSON.parse(row.names) });
   return {
-    localitiesWithPostcode: (key) => byPostcode.all(key).map(withNames),
+    localitiesWithPostcode: (key) => byPostcode(key).map(withNames),
     localitiesFiledUnder: (keys) =>
-      byName.all(JSON.stringify(keys.map(filingKey))).map(withNames),
+      byName(JSON.stringify(keys.map(filingKey))).map(withNames),
     pointsFiledUnder: (streetKey, localityIds) =>
-      onStreet.all(JSON.stringify(localityIds), filingKey(streetKey)),
+      onStreet(JSON.stringify(localityIds), filingKey(streetKey)),
   };
 }
 

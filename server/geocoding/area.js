@@ -6,15 +6,19 @@ const TOWN_GAP = 15_000;
 
 export const townOf = (locality) => locality.city ?? locality.names[0] ?? null;
 
-const isNamed = (name, keys) =>
-  townNames(name).some(
-    (form) => keys.includes(nameKey(form)) || keys.includes(dotlessKey(form)),
-  );
+/** Tests names against the keys. A city's thousand localities share few names, so verdicts are kept. */
+function nameTest(keys) {
+  const verdicts = new Map([[null, false]]);
+  const isKey = (form) =>
+    keys.includes(nameKey(form)) || keys.includes(dotlessKey(form));
+  return (name) => {
+    if (!verdicts.has(name)) verdicts.set(name, townNames(name).some(isKey));
+    return verdicts.get(name);
+  };
+}
 
-const hasName = (keys) => (locality) =>
-  [locality.city, ...locality.names].some(
-    (name) => name && isNamed(name, keys),
-  );
+const hasName = (isMeant) => (locality) =>
+  isMeant(locality.city) || locality.names.some(isMeant);
 
 const isWithin = (metres, points) => (locality) =>
   points.some((point) => metresFromBox(point, locality) <= metres);
@@ -34,10 +38,10 @@ function inListedTown(named, postcode, { town, ambiguous }) {
 
 function keysOfTown(city, listed, withPostcode) {
   const keys = [nameKey(city), ...(listed.town?.keys ?? [])];
-  if (withPostcode.some(hasName(keys))) return keys;
+  if (withPostcode.some(hasName(nameTest(keys)))) return keys;
   // Beside its postcode, "Berlin-Mitte" or "Frankfurt a. M." is clear from its first part.
   const shortKeys = townNames(city.replace(/\s*-.*/, "")).map(nameKey);
-  return withPostcode.some(hasName(shortKeys)) ? shortKeys : keys;
+  return withPostcode.some(hasName(nameTest(shortKeys))) ? shortKeys : keys;
 }
 
 /**
@@ -60,16 +64,17 @@ export function findArea(tables, address, listed) {
   const keys = address.city
     ? keysOfTown(address.city, listed, withPostcode)
     : byPostcodeAlone.map(townOf).filter(Boolean).map(nameKey);
+  const isMeant = nameTest(keys);
   const named = tables
     .localitiesFiledUnder(keys)
     .filter(inCountry)
-    .filter(hasName(keys));
+    .filter(hasName(isMeant));
 
   const { town } = listed;
   // Houses that name no town go by their postcode, unless the typed town is far from them.
   const isPostal = (locality) =>
     townOf(locality)
-      ? hasName(keys)(locality)
+      ? hasName(isMeant)(locality)
       : !town || isWithin(town.reach, [town])(locality);
   const postal = address.city ? withPostcode.filter(isPostal) : byPostcodeAlone;
   const others = named.filter(({ id }) => !postal.some((at) => at.id === id));
@@ -78,15 +83,14 @@ export function findArea(tables, address, listed) {
       ? [...postal, ...others.filter(isWithin(TOWN_GAP, postal))]
       : inListedTown(named, postcode, listed);
 
-  const judged = (locality) => ({
-    ...locality,
-    postcodeFits:
-      postcode && locality.postcodeKey
-        ? locality.postcodeKey === postcode
-        : null,
-    cityFits:
-      address.city && locality.city ? isNamed(locality.city, keys) : null,
-  });
+  const judged = (locality) =>
+    Object.assign(locality, {
+      postcodeFits:
+        postcode && locality.postcodeKey
+          ? locality.postcodeKey === postcode
+          : null,
+      cityFits: address.city && locality.city ? isMeant(locality.city) : null,
+    });
   const isTownUnknown = !town && localities.length === 0;
   return {
     localities: localities.map(judged),

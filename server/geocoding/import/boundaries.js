@@ -1,6 +1,6 @@
 // Which boundaries lie around a point. Their edges are kept on disk in narrow bands of
 // latitude, and only one band is in memory at a time.
-import { inserter, selector } from "./scratch.js";
+import { inserter, selector } from "../bulkSql.js";
 
 const BANDS_PER_DEGREE = 500;
 

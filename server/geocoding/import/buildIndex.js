@@ -1,10 +1,10 @@
 // Turns the staged features into the tables of the address index, attached as `built`.
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { inserter, selector } from "../bulkSql.js";
 import { filingKey, nameKey, postcodeKey, townNames } from "../spelling.js";
 import { eachTown } from "../townList.js";
 import { BAND_SQL, prepareBoundaries } from "./boundaries.js";
 import { localityOf } from "./osmTags.js";
-import { inserter, selector } from "./scratch.js";
 import { ADDRESS_COLUMNS } from "./stageExtract.js";
 
 // No locality crosses this grid, so towns that share a name are not taken for one.

@@ -1,10 +1,10 @@
 import fs from "node:fs/promises";
 import path from "node:path";
 import { SingleBar } from "cli-progress";
+import Database from "libsql";
 import { indexFile, SCHEMA } from "../addressIndex.js";
 import { buildIndex } from "./buildIndex.js";
 import { checkExtract } from "./extractFile.js";
-import { openScratch } from "./scratch.js";
 import { stageExtract } from "./stageExtract.js";
 
 const WORK_PREFIX = "address-import-";
@@ -39,6 +39,17 @@ async function makeWorkFolder(dataDir) {
     if (name.startsWith(WORK_PREFIX))
       await fs.rm(path.join(dataDir, name), { recursive: true, force: true });
   return fs.mkdtemp(path.join(dataDir, WORK_PREFIX));
+}
+
+/** A database that is thrown away if anything fails, so it needs no journal. Sorts spill to disk. */
+function openScratch(file) {
+  const db = new Database(file);
+  db.exec(`
+    PRAGMA journal_mode = OFF;
+    PRAGMA synchronous = OFF;
+    PRAGMA temp_store = FILE;
+    PRAGMA cache_size = -32000;`);
+  return db;
 }
 
 async function build({ file, size, folder, progress }) {

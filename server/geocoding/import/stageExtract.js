@@ -1,5 +1,6 @@
 // Copies what addresses need from the extract to disk. Relations name ways, and ways name
 // nodes, that came earlier in the file, so it is read three times.
+import { inserter, selector } from "../bulkSql.js";
 import { readBlocks } from "./extractFile.js";
 import {
   addressIn,
@@ -8,7 +9,6 @@ import {
   streetIn,
   WANTED_TAGS,
 } from "./osmTags.js";
-import { inserter, selector } from "./scratch.js";
 
 export const ADDRESS_COLUMNS = [
   "osmId",

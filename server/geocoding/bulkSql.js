@@ -1,17 +1,6 @@
-import Database from "libsql";
+// Rows cross between JavaScript and SQLite as one JSON text, several times faster than singly.
 
-/** A database that is thrown away if anything fails, so it needs no journal. Sorts spill to disk. */
-export function openScratch(file) {
-  const db = new Database(file);
-  db.exec(`
-    PRAGMA journal_mode = OFF;
-    PRAGMA synchronous = OFF;
-    PRAGMA temp_store = FILE;
-    PRAGMA cache_size = -32000;`);
-  return db;
-}
-
-/** A function that inserts an array of rows with one statement, several times faster than singly. */
+/** A function that inserts an array of rows with one statement. */
 export function inserter(db, table, columns) {
   const values = columns.map((_, at) => `value ->> ${at}`);
   const statement = db.prepare(
@@ -23,7 +12,7 @@ export function inserter(db, table, columns) {
     );
 }
 
-/** A function that runs the query and gives its rows, which cross from SQLite as one JSON text. */
+/** A function that runs the query and gives its rows. */
 export function selector(db, columns, from) {
   const pairs = columns.map((column) => `'${column}', ${column}`);
   const statement = db.prepare(
