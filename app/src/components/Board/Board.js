@@ -21,7 +21,7 @@ import { MoveSheet } from "./MoveSheet";
 import { StageStrip } from "./StageStrip";
 
 const STAGE_KEYS = Object.keys(STAGES);
-const COLUMN_WIDTH = 330;
+const COLUMN_WIDTH = 346;
 const PEEK = 44;
 
 export function Board() {
@@ -90,7 +90,7 @@ export function Board() {
           ))}
         </ScrollView>
         {isEmpty && (
-          <View style={styles.hint}>
+          <View style={[styles.hint, { width: columnWidth }]}>
             {searched ? (
               <EmptyState
                 icon="magnify"
@@ -129,8 +129,9 @@ const styles = StyleSheet.create({
   }),
   columns: { paddingRight: PEEK },
   hint: {
-    ...StyleSheet.absoluteFillObject,
-    padding: space.l,
+    position: "absolute",
+    height: "100%",
+    paddingLeft: space.s,
     pointerEvents: "none",
   },
 });

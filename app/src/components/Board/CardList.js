@@ -47,5 +47,5 @@ export function CardList({ ids, onMove }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { paddingLeft: space.s, paddingBottom: ADD_BUTTON_ROOM },
+  cards: { paddingHorizontal: space.xs, paddingBottom: ADD_BUTTON_ROOM },
 });

@@ -2,7 +2,7 @@ import { STAGES } from "@acquisition-crm/core";
 import { memo, useState } from "react";
 import { Platform, StyleSheet, Text, View } from "react-native";
 import { shallowEqual } from "react-redux";
-import { space, text } from "../Common/theme";
+import { colors, space, text } from "../Common/theme";
 import { CardList } from "./CardList";
 
 function StageColumn({ stage, ids, width, isNear, onMove }) {
@@ -16,10 +16,12 @@ function StageColumn({ stage, ids, width, isNear, onMove }) {
       aria-label={`${STAGES[stage]} column`}
       style={[styles.column, { width }]}
     >
-      <Text role="heading" style={styles.heading}>
-        {STAGES[stage]}
-      </Text>
-      {wasNear && ids.length > 0 && <CardList ids={ids} onMove={onMove} />}
+      <View style={styles.lane}>
+        <Text role="heading" style={styles.heading}>
+          {STAGES[stage]}
+        </Text>
+        {wasNear && ids.length > 0 && <CardList ids={ids} onMove={onMove} />}
+      </View>
     </View>
   );
 }
@@ -31,11 +33,21 @@ export const Column = memo(
 );
 
 const styles = StyleSheet.create({
-  column: Platform.select({ web: { scrollSnapAlign: "start" }, default: {} }),
+  column: {
+    padding: space.s,
+    paddingRight: 0,
+    ...Platform.select({ web: { scrollSnapAlign: "start" } }),
+  },
+  lane: {
+    flex: 1,
+    borderRadius: space.m,
+    overflow: "hidden",
+    backgroundColor: colors.lane,
+  },
   heading: {
     ...text.muted,
     fontWeight: "700",
-    paddingLeft: space.l,
+    paddingLeft: space.m,
     paddingTop: space.m,
     paddingBottom: space.xs,
   },

@@ -72,9 +72,14 @@ export function StageSheet({ propertyId, onMoved, onClose, children }) {
         <BottomSheetScrollView
           contentContainerStyle={[layout.readable, { paddingBottom: bottom }]}
         >
-          <Text role="heading" numberOfLines={2} style={styles.title}>
-            Move {property.title} to…
-          </Text>
+          <View style={styles.titles}>
+            <Text role="heading" style={text.heading}>
+              Move to…
+            </Text>
+            <Text numberOfLines={1} style={text.muted}>
+              {property.title}
+            </Text>
+          </View>
           <View role="radiogroup" aria-label="Stage">
             {Object.entries(STAGES).map(([stage, name]) => (
               <ListRow
@@ -112,9 +117,5 @@ const styles = StyleSheet.create({
     borderRadius: 2,
     backgroundColor: colors.outline,
   },
-  title: {
-    ...text.heading,
-    paddingHorizontal: space.l,
-    paddingBottom: space.s,
-  },
+  titles: { paddingHorizontal: space.l, paddingBottom: space.s },
 });

@@ -7,6 +7,7 @@ export const colors = {
   gold: "#F2B84B",
 
   ground: "#F4F4F5",
+  lane: "#E9E7EB",
   card: "#FFFFFF",
   hairline: "#E2E3E7",
   outline: "#858A95",

@@ -91,7 +91,7 @@ export const navigationTheme = {
 export const headerOptions = {
   headerStyle: { backgroundColor: colors.plum },
   headerTintColor: colors.onPlum,
-  headerTitleStyle: { fontWeight: "500" },
+  headerTitleStyle: { fontFamily: "System", fontWeight: "500" },
   headerShadowVisible: false,
   headerBackButtonDisplayMode: "minimal",
 };
@@ -99,6 +99,7 @@ export const headerOptions = {
 export const tabOptions = {
   tabBarInactiveTintColor: colors.muted,
   tabBarLabelPosition: "below-icon",
+  tabBarLabelStyle: { fontFamily: "System", fontSize: 11 },
   tabBarHideOnKeyboard: true,
   tabBarBadgeStyle: { color: colors.text },
 };

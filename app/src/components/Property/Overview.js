@@ -1,7 +1,7 @@
 import {
+  NO_FIGURE,
   STAGES,
   calculate,
-  counted,
   countryName,
   currencyOf,
   formatAddress,
@@ -48,8 +48,9 @@ export function Overview() {
       action: "Delete",
       destructive: true,
     });
-    if (agreed && (await dispatch(deleteRecord("Property", propertyId))))
-      navigation.popToTop();
+    if (!agreed) return;
+    navigation.popToTop();
+    dispatch(deleteRecord("Property", propertyId));
   }
 
   return (
@@ -109,9 +110,9 @@ export function Overview() {
         <ValueRow label="Annual rent" value={money(figures.annualRent)} />
       </Section>
       <Section title="Building">
-        <ValueRow label="Units" value={counted(units.length, "unit")} />
+        <ValueRow label="Units" value={units.length} />
         <ValueRow label="Area" value={format.area(figures.area || null)} />
-        <ValueRow label="Year built" value={property.yearBuilt ?? "—"} />
+        <ValueRow label="Year built" value={property.yearBuilt ?? NO_FIGURE} />
         <ValueRow label="Plot area" value={format.area(property.plotArea)} />
       </Section>
       <Button

@@ -22,6 +22,7 @@ export function StaticMap({ position, url }) {
         size={32}
         color={colors.plum}
       />
+      {!position && <Text style={text.muted}>Not on the map yet</Text>}
       {position && !shown && (
         <Text style={text.muted}>
           {online ? "No map picture" : "The map needs a connection"} ·{" "}
@@ -54,7 +55,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.plumTint,
   },
   full: { aspectRatio: 2 },
-  slim: { height: 72 },
+  slim: { padding: space.m },
   note: {
     position: "absolute",
     top: 0,
