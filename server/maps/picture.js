@@ -9,6 +9,9 @@ const TILE = 640;
 const TILES_ACROSS = 2 ** ZOOM;
 const MERCATOR_LIMIT = 85.05;
 
+// No picture is drawn from the same buffers twice, so libvips' cache would only hold memory.
+sharp.cache(false);
+
 /** The tiles that fill a picture centred on the position, each with its offset in that picture. */
 export function tilesAround({ lat, lng }) {
   const world = TILES_ACROSS * TILE;
