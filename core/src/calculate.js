@@ -85,7 +85,6 @@ export function calculate({ property, units, inputs }, scenario) {
     totalCost: fromCents(totalCost),
     monthlyRent: fromCents(rent),
     annualRent: fromCents(12 * rent),
-    monthlyReserve: fromCents(roundHalfUp(annualReserve / 12)),
     ...returns({ price, totalCost, annualRent: 12 * rent, annualCosts }),
     loan: fromCents(loan),
     debtService: fromCents(debtService),

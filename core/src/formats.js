@@ -35,6 +35,12 @@ export function createFormats(locale) {
   });
   const number = (value, decimals = 2, sign) =>
     figure(value, places(0, decimals), sign);
+  const percent = (value, decimals, sign) =>
+    figure(
+      value == null ? null : value / 100,
+      { style: "percent", ...decimals },
+      sign,
+    );
   const dated = (date, options) =>
     formatter(Intl.DateTimeFormat, options).format(date);
   const DAY = { day: "numeric", month: "short", year: "numeric" };
@@ -56,12 +62,12 @@ export function createFormats(locale) {
         ? NO_FIGURE
         : `${figure(value, inCurrency(currency, 2))}/m²`,
     factor: (value, sign) => figure(value, places(1, 2), sign),
-    percent: (value, sign) =>
-      figure(
-        value == null ? null : value / 100,
-        { style: "percent", ...places(2) },
-        sign,
-      ),
+    percent: (value, sign) => percent(value, places(2), sign),
+    /** A percentage with only the decimals that it has, as it would be typed. */
+    rate: (value, decimals = 3, sign) =>
+      percent(value, places(0, decimals), sign),
+    /** The difference between two percentages. */
+    points: (value, sign) => figure(value, places(2), sign),
     area: (value) => (value == null ? NO_FIGURE : `${number(value)}\u00a0m²`),
     date: (date) => dated(new Date(date), DAY),
     dateTime: (date) =>
@@ -72,3 +78,12 @@ export function createFormats(locale) {
 /** "1 photo", "3 photos". */
 export const counted = (count, noun, plural = `${noun}s`) =>
   `${count} ${count === 1 ? noun : plural}`;
+
+/** "27 years, 7 months". */
+export function inYearsAndMonths(total) {
+  const [years, months] = [Math.floor(total / 12), total % 12];
+  if (years === 0) return counted(months, "month");
+  return (
+    counted(years, "year") + (months ? `, ${counted(months, "month")}` : "")
+  );
+}

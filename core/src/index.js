@@ -25,3 +25,6 @@ export * from "./viewings.js";
 export * from "./tasks.js";
 export * from "./contacts.js";
 export * from "./financing.js";
+export * from "./formulas.js";
+export * from "./negotiation.js";
+export * from "./rentSplit.js";

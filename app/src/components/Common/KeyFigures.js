@@ -1,41 +1,130 @@
-import { StyleSheet, Text, View } from "react-native";
+import { memo } from "react";
+import {
+  Pressable,
+  StyleSheet,
+  Text,
+  View,
+  useWindowDimensions,
+} from "react-native";
+import { FittedText } from "./FittedText";
 import { format } from "./format";
 import { colors, layout, space, text } from "./theme";
 
-/** Factor, gross yield and cash flow, in a bar that stays above a screen's content. */
-export function KeyFigures({ figures, currency }) {
-  const { factor, grossYieldPct, cashFlow } = figures;
-  const columns = [
-    { label: "Factor", value: format.factor(factor), width: 2 },
-    { label: "Gross yield", value: format.percent(grossYieldPct), width: 2.6 },
-    {
-      label: "Cash flow",
-      value: format.money(cashFlow, currency),
-      width: 3.6,
-      negative: cashFlow < 0,
-    },
-  ];
+// `better` is the direction in which a change helps the buyer.
+const COLUMNS = [
+  {
+    name: "factor",
+    label: "Factor",
+    caption: "× rent",
+    share: 0.26,
+    better: -1,
+    show: (value) => format.factor(value),
+    showChange: (value) => format.factor(value, { signed: true }),
+  },
+  {
+    name: "grossYieldPct",
+    label: "Gross yield",
+    caption: "on total cost",
+    share: 0.32,
+    better: 1,
+    show: (value) => format.percent(value),
+    showChange: (value) => format.points(value, { signed: true }),
+  },
+  {
+    name: "cashFlow",
+    label: "Cash flow",
+    caption: "per month",
+    share: 0.42,
+    better: 1,
+    show: (value, currency) => format.money(value, currency),
+    showChange: (value, currency) =>
+      format.money(value, currency, { signed: true }),
+  },
+];
+
+function changeStyle(change, better) {
+  if (change * better > 0) return styles.gain;
+  return change < 0 ? styles.loss : null;
+}
+
+const KeyFigure = memo(function KeyFigure({
+  column,
+  value,
+  change,
+  currency,
+  width,
+  onPress,
+}) {
+  const { name, label, caption, better, show, showChange } = column;
+  const shown = show(value, currency);
+  const changed = change !== undefined && showChange(change, currency);
+  const lines = (
+    <>
+      <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={text.small}>
+        {label}
+      </Text>
+      <FittedText
+        size={24}
+        width={width - space.s}
+        style={[text.price, value < 0 && text.negative]}
+      >
+        {shown}
+      </FittedText>
+    </>
+  );
+
+  return (
+    <View
+      accessible={!onPress}
+      role="group"
+      aria-label={`${label} ${shown}`}
+      style={{ width }}
+    >
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={`${label} ${shown}, ${changed ? `${changed} from Current` : caption}`}
+          accessibilityHint="Shows the formula"
+          onPress={() => onPress(name)}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          {lines}
+          <FittedText
+            size={14}
+            width={changed ? width - space.s : width * 1.2}
+            style={[text.muted, changeStyle(change, better)]}
+          >
+            {changed || caption}
+          </FittedText>
+        </Pressable>
+      ) : (
+        lines
+      )}
+    </View>
+  );
+});
+
+/**
+ * Factor, gross yield and cash flow, in a bar that stays above a screen's content. With
+ * `onPress(name)` they are buttons with a third line, which shows `changes` if there are any.
+ */
+export function KeyFigures({ figures, changes, currency, onPress }) {
+  const window = useWindowDimensions();
+  const width = Math.min(window.width, layout.readable.maxWidth) - 2 * space.l;
 
   return (
     <View style={styles.bar}>
       <View style={styles.columns}>
-        {columns.map(({ label, value, width, negative }) => (
-          <View
-            key={label}
-            accessible
-            role="group"
-            aria-label={`${label} ${value}`}
-            style={{ flex: width }}
-          >
-            <Text style={text.small}>{label}</Text>
-            <Text
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={[styles.value, negative && text.negative]}
-            >
-              {value}
-            </Text>
-          </View>
+        {COLUMNS.map((column) => (
+          <KeyFigure
+            key={column.name}
+            column={column}
+            value={figures[column.name]}
+            change={changes?.[column.name]}
+            currency={currency}
+            width={width * column.share}
+            onPress={onPress}
+          />
         ))}
       </View>
     </View>
@@ -47,9 +136,10 @@ const styles = StyleSheet.create({
   columns: {
     ...layout.readable,
     flexDirection: "row",
-    gap: space.s,
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
-  value: { ...text.price, fontSize: 20 },
+  pressed: { opacity: 0.5 },
+  gain: { color: colors.positive, fontWeight: "600" },
+  loss: { color: colors.negative, fontWeight: "600" },
 });

@@ -1,0 +1,59 @@
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { format } from "../Common/format";
+import { colors, layout, space, text } from "../Common/theme";
+import { useFigures } from "./contexts";
+import { CHART_COLOURS, Swatch } from "./Swatch";
+
+const Bar = memo(function Bar({ landPct }) {
+  const known = landPct !== null;
+  const [land, building] = known
+    ? [
+        `Land ${format.rate(landPct, 1)}`,
+        `Building ${format.rate(100 - landPct, 1)}`,
+      ]
+    : ["Land", "Building"];
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={
+        known ? `${land}, ${building}` : "Land and building are not known"
+      }
+      style={styles.chart}
+    >
+      <View style={[styles.bar, known && styles.building]}>
+        {known && <View style={[styles.land, { width: `${landPct}%` }]} />}
+      </View>
+      <View style={styles.legend}>
+        <Swatch colour={CHART_COLOURS.warm} />
+        <Text style={[text.muted, layout.fill]}>{land}</Text>
+        <Swatch colour={CHART_COLOURS.strong} />
+        <Text style={text.muted}>{building}</Text>
+      </View>
+    </View>
+  );
+});
+
+/** The price, divided into land and building. */
+export function AllocationBar() {
+  const { landShare, price } = useFigures().figures;
+  const known = landShare !== null && price > 0;
+  return (
+    <Bar landPct={known ? Math.round((landShare / price) * 1000) / 10 : null} />
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: space.xs },
+  bar: {
+    height: 20,
+    borderRadius: space.xs,
+    overflow: "hidden",
+    backgroundColor: colors.hairline,
+  },
+  building: { backgroundColor: CHART_COLOURS.strong },
+  land: { height: "100%", backgroundColor: CHART_COLOURS.warm },
+  legend: { ...layout.row, gap: 6 },
+});

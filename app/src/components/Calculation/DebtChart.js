@@ -1,0 +1,85 @@
+import { counted } from "@acquisition-crm/core";
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { format } from "../Common/format";
+import { colors, layout, space, text } from "../Common/theme";
+import { useFigures } from "./contexts";
+import { CHART_COLOURS, Swatch } from "./Swatch";
+import { useCardWidth } from "./useCardWidth";
+import { useCharts } from "./useCharts";
+import { useSettled } from "./useSettled";
+
+const HEIGHT = 96;
+// The longest fixed period. More bars would be too thin to read.
+const YEARS_SHOWN = 50;
+const REDRAW_MS = 160;
+
+const Drawing = memo(function Drawing({ debts, fixedYears, currency }) {
+  const charts = useCharts();
+  const width = useCardWidth();
+  const bars = debts.map((y, x) => ({
+    x,
+    y,
+    colour: x <= fixedYears ? CHART_COLOURS.strong : CHART_COLOURS.soft,
+  }));
+  const [first, last] = [debts[0], debts.at(-1)].map((debt) =>
+    format.wholeMoney(debt, currency),
+  );
+  const years = counted(debts.length - 1, "year");
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Debt by year: from ${first} to ${last} in ${years}`}
+      style={styles.chart}
+    >
+      <View style={styles.legend}>
+        <Swatch colour={CHART_COLOURS.strong} />
+        <Text style={styles.key}>Fixed rate</Text>
+        <Swatch colour={CHART_COLOURS.soft} />
+        <Text style={styles.key}>If the rate stays</Text>
+      </View>
+      <View style={styles.plot}>
+        {charts && <charts.Bars width={width} height={HEIGHT} bars={bars} />}
+      </View>
+      <View style={styles.axis}>
+        <Text style={text.small}>{`Now\n${first}`}</Text>
+        <Text style={styles.end}>{`In ${years}\n${last}`}</Text>
+      </View>
+    </View>
+  );
+}, sameChart);
+
+// A rent changes the figures and leaves the loan as it was.
+function sameChart(before, after) {
+  return JSON.stringify(before) === JSON.stringify(after);
+}
+
+/** The debt after each year, as bars. */
+export function DebtChart() {
+  const { figures, currency } = useFigures();
+  const { debtByYear, assumed, loan } = useSettled(figures, REDRAW_MS);
+  const debts = debtByYear.slice(0, YEARS_SHOWN + 1);
+  if (loan === 0) return null;
+  return (
+    <Drawing
+      debts={debts}
+      fixedYears={assumed.fixedYears}
+      currency={currency}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: space.xs, pointerEvents: "none" },
+  legend: { ...layout.row, gap: space.xs, justifyContent: "flex-end" },
+  key: { ...text.small, marginRight: space.xs },
+  plot: {
+    height: HEIGHT + 1,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  axis: { flexDirection: "row", justifyContent: "space-between" },
+  end: { ...text.small, textAlign: "right" },
+});

@@ -1,0 +1,108 @@
+import { counted, followUpLoans } from "@acquisition-crm/core";
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { FittedText } from "../Common/FittedText";
+import { format } from "../Common/format";
+import { RADIUS, colors, space, text } from "../Common/theme";
+import { useFigures } from "./contexts";
+import { Subheading } from "./Subheading";
+import { useCardWidth } from "./useCardWidth";
+
+const RATE_WIDTH = 60;
+
+const Cell = memo(function Cell({ width, negative, children }) {
+  return (
+    <View style={{ width }}>
+      <FittedText
+        size={15}
+        width={width}
+        style={[styles.cell, negative && text.negative]}
+      >
+        {children}
+      </FittedText>
+    </View>
+  );
+});
+
+const Loan = memo(function Loan({
+  interestPct,
+  debtService,
+  cashFlow,
+  isToday,
+  currency,
+  width,
+}) {
+  const rate = format.rate(interestPct);
+  const [payment, flow] = [debtService, cashFlow].map((value) =>
+    format.money(value, currency),
+  );
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`At ${rate}: debt service ${payment}, cash flow ${flow}`}
+      style={[styles.row, isToday && styles.today]}
+    >
+      <FittedText size={15} width={RATE_WIDTH} style={styles.rate}>
+        {rate}
+      </FittedText>
+      <Cell width={width}>{payment}</Cell>
+      <Cell width={width} negative={cashFlow < 0}>
+        {flow}
+      </Cell>
+    </View>
+  );
+});
+
+const Header = memo(function Header({ width }) {
+  return (
+    <View aria-hidden style={styles.row}>
+      <Text style={styles.firstColumn}>Interest</Text>
+      <Text style={[styles.column, { width }]}>Debt service</Text>
+      <Text style={[styles.column, { width }]}>Cash flow</Text>
+    </View>
+  );
+});
+
+/** What the remaining debt would cost per month, at rates around today's. */
+export function FollowUpLoans() {
+  const { figures, currency } = useFigures();
+  const width = (useCardWidth() - RATE_WIDTH) / 2;
+  const { fixedYears, interestPct, repaymentPct } = figures.assumed;
+  const loans = followUpLoans(figures);
+  if (loans.length === 0) return null;
+
+  return (
+    <View>
+      <Subheading
+        title="Follow-up loan"
+        detail={`On the debt left after ${counted(fixedYears, "year")}, at ${format.rate(repaymentPct)} repayment`}
+      />
+      <Header width={width} />
+      {loans.map((loan, index) => (
+        <Loan
+          key={index}
+          {...loan}
+          isToday={loan.interestPct === interestPct}
+          currency={currency}
+          width={width}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    marginHorizontal: -space.s,
+    paddingHorizontal: space.s,
+    paddingVertical: 6,
+    borderRadius: RADIUS,
+  },
+  today: { backgroundColor: colors.plumTint },
+  firstColumn: { ...text.small, width: RATE_WIDTH },
+  column: { ...text.small, textAlign: "right" },
+  rate: { ...text.figure, width: RATE_WIDTH },
+  cell: { ...text.figure, fontWeight: "400", textAlign: "right" },
+});

@@ -1,0 +1,106 @@
+import { memo } from "react";
+import {
+  StyleSheet,
+  Text,
+  TextInput,
+  View,
+  useWindowDimensions,
+} from "react-native";
+import { fieldBox } from "../Common/FieldFrame";
+import { colors, layout, space, text } from "../Common/theme";
+import { useNumberInput } from "./useNumberInput";
+
+const BOX_WIDTH = 152;
+
+const Label = memo(function Label({ label, caption, strong }) {
+  return (
+    <View style={layout.fill}>
+      <Text numberOfLines={3} style={strong ? text.strong : text.body}>
+        {label}
+      </Text>
+      {caption !== undefined && (
+        <Text numberOfLines={1} style={text.small}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+export function Problem({ children }) {
+  return (
+    <Text role="alert" aria-live="polite" style={text.error}>
+      {children}
+    </Text>
+  );
+}
+
+/**
+ * A label with a number field beside it. `name` is the field's name where the label alone is
+ * not; `problems` replaces its own error line. The other props are those of `useNumberInput`.
+ */
+export function NumberRow({
+  label,
+  name = label,
+  caption,
+  strong,
+  unit,
+  placeholder,
+  problems,
+  ...number
+}) {
+  const { input, focused, error } = useNumberInput(number);
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <Label label={label} caption={caption} strong={strong} />
+        <View
+          style={[
+            fieldBox.plain,
+            styles.box,
+            { width: BOX_WIDTH * fontScale },
+            focused && fieldBox.focused,
+            error && fieldBox.invalid,
+          ]}
+        >
+          <TextInput
+            {...input}
+            aria-label={name}
+            aria-invalid={Boolean(error)}
+            placeholder={placeholder}
+            placeholderTextColor={colors.muted}
+            maxFontSizeMultiplier={1.3}
+            style={[styles.input, input.value !== "" && styles.entered]}
+          />
+          {unit && (
+            <Text maxFontSizeMultiplier={1.3} style={styles.unit}>
+              {unit}
+            </Text>
+          )}
+        </View>
+      </View>
+      {problems ?? (error && <Problem>{error}</Problem>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs, paddingVertical: space.xs },
+  row: { ...layout.row, gap: space.s },
+  box: { maxWidth: "64%", paddingRight: space.s },
+  input: {
+    ...text.figure,
+    flex: 1,
+    alignSelf: "stretch",
+    minWidth: 0,
+    padding: space.xs,
+    fontWeight: "400",
+    textAlign: "right",
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  entered: { fontWeight: "600" },
+  unit: text.small,
+});

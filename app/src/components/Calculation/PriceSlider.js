@@ -1,0 +1,103 @@
+import { nearestOffer, nextOffer, offerRange } from "@acquisition-crm/core";
+import { Slider } from "@miblanchard/react-native-slider";
+import { memo, useContext } from "react";
+import { StyleSheet, View } from "react-native";
+import { format } from "../Common/format";
+import { IconButton } from "../Common/IconButton";
+import { TOUCH_SIZE, colors, space } from "../Common/theme";
+import { SlidingContext } from "./contexts";
+
+// As large as the thumb's box: the slider jumps by any difference between the two.
+const GRIP = { width: 56, height: TOUCH_SIZE };
+const STEPS = { decrement: -1, increment: 1 };
+const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
+
+/**
+ * Slides from 50 to 150 % of `price`. Only the thumb takes a finger, so a scroll or a swipe that
+ * starts on the track changes no price.
+ */
+export const PriceSlider = memo(function PriceSlider({
+  price,
+  offer,
+  currency,
+  onChange,
+}) {
+  const setSliding = useContext(SlidingContext);
+  const { min, max } = offerRange(price);
+  const step = (direction) => onChange(nextOffer(offer, price, direction));
+  if (min >= max) return null;
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        label="Lower the price"
+        icon="minus"
+        onPress={() => step(-1)}
+      />
+      <View
+        accessible
+        role="slider"
+        aria-label="Price to try"
+        aria-valuemin={50}
+        aria-valuemax={150}
+        aria-valuenow={Math.min(
+          150,
+          Math.max(50, Math.round((offer / price) * 100)),
+        )}
+        aria-valuetext={format.money(offer, currency)}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          step(STEPS[nativeEvent.actionName])
+        }
+        style={styles.rail}
+      >
+        <View style={styles.middle} />
+        <Slider
+          value={offer}
+          minimumValue={min}
+          maximumValue={max}
+          trackClickable={false}
+          thumbTouchSize={GRIP}
+          renderThumbComponent={() => THUMB}
+          trackStyle={styles.track}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor={colors.onPlumMuted}
+          containerStyle={styles.slider}
+          onSlidingStart={() => setSliding(true)}
+          onValueChange={([amount]) => onChange(nearestOffer(amount, price))}
+          onSlidingComplete={() => setSliding(false)}
+        />
+      </View>
+      <IconButton label="Raise the price" icon="plus" onPress={() => step(1)} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", marginHorizontal: -space.m },
+  // The slider's touch area is larger than itself, and would cover its neighbours.
+  rail: { flex: 1, overflow: "hidden", userSelect: "none" },
+  slider: { height: TOUCH_SIZE },
+  track: { marginHorizontal: space.l },
+  grip: { ...GRIP, alignItems: "center", justifyContent: "center" },
+  thumb: {
+    width: 28,
+    height: 28,
+    borderRadius: 14,
+    backgroundColor: colors.plum,
+  },
+  middle: {
+    position: "absolute",
+    alignSelf: "center",
+    top: space.l,
+    bottom: space.l,
+    width: 2,
+    backgroundColor: colors.outline,
+  },
+});
+
+const THUMB = (
+  <View style={styles.grip}>
+    <View style={styles.thumb} />
+  </View>
+);

@@ -1,0 +1,127 @@
+import {
+  RENT_FIELDS,
+  SCENARIOS,
+  UNIT_TYPES,
+  rentOf,
+  rentPerArea,
+} from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { Text, View } from "react-native";
+import { Button } from "../Common/Button";
+import { format } from "../Common/format";
+import { text } from "../Common/theme";
+import { usePropertyId } from "../Common/useDeal";
+import { useControls, useFigures, useScenario } from "./contexts";
+import { Problem } from "./NumberRow";
+import { StoredNumber, draftIdOf } from "./StoredNumber";
+import { Subheading } from "./Subheading";
+import { asTyped, shownError, useDraft } from "./useNumberInput";
+
+export const RENTS_FOLDED = 4;
+// Folding away fewer rows than this would save no room.
+const WORTH_FOLDING = 3;
+const UNFOLD_STEP = 30;
+
+/** Both pages show the problems of both rents, so that their rows stay level. */
+function RentProblem({ unitId, scenario }) {
+  const error = shownError(useDraft(draftIdOf(unitId, RENT_FIELDS[scenario])));
+  return error && <Problem>{`${SCENARIOS[scenario]} rent: ${error}`}</Problem>;
+}
+
+const Rent = memo(function Rent({ unit, currency }) {
+  const scenario = useScenario();
+  const field = RENT_FIELDS[scenario];
+  const rent = rentOf(unit, scenario);
+  const perArea = rentPerArea(rent, unit.area);
+
+  return (
+    <StoredNumber
+      entity="Unit"
+      recordId={unit.id}
+      field={field}
+      place={unit.id}
+      label={unit.label}
+      name={`${SCENARIOS[scenario]} rent of ${unit.label}`}
+      caption={
+        perArea === null
+          ? UNIT_TYPES[unit.type]
+          : format.moneyPerArea(perArea, currency)
+      }
+      kind="money"
+      unit={currency}
+      value={unit[field] ?? null}
+      placeholder={
+        scenario === "target"
+          ? `stays ${asTyped(rentOf(unit, "current"), "money")}`
+          : "0"
+      }
+      problems={Object.keys(SCENARIOS).map((name) => (
+        <RentProblem key={name} unitId={unit.id} scenario={name} />
+      ))}
+    />
+  );
+});
+
+const NoUnits = memo(function NoUnits() {
+  const navigation = useNavigation();
+  const propertyId = usePropertyId();
+  return (
+    <>
+      <Text style={text.muted}>The figures need a unit with its rent.</Text>
+      <Button
+        mode="text"
+        label="Add a unit"
+        onPress={() => navigation.navigate("UnitEdit", { propertyId })}
+      />
+    </>
+  );
+});
+
+const Fold = memo(function Fold({ shown, total }) {
+  const { setRentsShown } = useControls();
+  const next =
+    total - shown < UNFOLD_STEP + WORTH_FOLDING ? total : shown + UNFOLD_STEP;
+  const more =
+    next === total
+      ? `Show all ${total} units`
+      : `Show ${UNFOLD_STEP} more of ${total}`;
+  return (
+    <>
+      {shown < total && (
+        <Button mode="text" label={more} onPress={() => setRentsShown(next)} />
+      )}
+      {shown >= RENTS_FOLDED + WORTH_FOLDING && (
+        <Button
+          mode="text"
+          label="Show fewer"
+          onPress={() => setRentsShown(RENTS_FOLDED)}
+        />
+      )}
+    </>
+  );
+});
+
+/** Each unit's rent in this page's scenario. A long list starts folded. */
+export function Rents() {
+  const scenario = useScenario();
+  const { units, currency, rentsShown } = useFigures();
+  const shown =
+    units.length - rentsShown < WORTH_FOLDING
+      ? units
+      : units.slice(0, rentsShown);
+
+  return (
+    <View>
+      <Subheading title={`${SCENARIOS[scenario]} rents per month`} />
+      {shown.map((unit) => (
+        <Rent key={unit.id} unit={unit} currency={currency} />
+      ))}
+      {units.length === 0 ? (
+        <NoUnits />
+      ) : (
+        <Fold shown={shown.length} total={units.length} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,81 @@
+import { SCENARIOS } from "@acquisition-crm/core";
+import { memo, useLayoutEffect, useState } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { TabBar, TabView } from "react-native-tab-view";
+import { colors } from "../Common/theme";
+import { SlidingContext, useControls } from "./contexts";
+import { FOCUS_WAITS_FOR_PAGE, keepingFocus } from "./keyboard";
+import { ScenarioPage } from "./ScenarioPage";
+import { createSharedScroll } from "./sharedScroll";
+
+const ROUTES = Object.entries(SCENARIOS).map(([key, title]) => ({
+  key,
+  title,
+}));
+
+/** Current and Target, side by side. A turn carries the scroll position and the focus along. */
+export const ScenarioPager = memo(function ScenarioPager() {
+  const { drafts } = useControls();
+  const { width } = useWindowDimensions();
+  const [scroll] = useState(createSharedScroll);
+  const [index, setIndex] = useState(0);
+  const [arrivedIndex, setArrivedIndex] = useState(0);
+  const [sliding, setSliding] = useState(false);
+
+  const focusIndex = FOCUS_WAITS_FOR_PAGE ? arrivedIndex : index;
+  useLayoutEffect(
+    () => drafts.putDown(ROUTES[focusIndex].key),
+    [drafts, focusIndex],
+  );
+
+  function startTurn() {
+    drafts.pickUp();
+    scroll.align();
+  }
+
+  return (
+    <SlidingContext value={setSliding}>
+      <TabView
+        navigationState={{ index, routes: ROUTES }}
+        initialLayout={{ width }}
+        keyboardDismissMode="none"
+        // iOS gives a sideways drag to its pager even while the slider holds the finger.
+        swipeEnabled={!sliding}
+        onSwipeStart={startTurn}
+        onIndexChange={setIndex}
+        onTabSelect={(selected) => setArrivedIndex(selected.index)}
+        commonOptions={TAB_OPTIONS}
+        renderTabBar={(props) => (
+          <View {...keepingFocus}>
+            <TabBar
+              {...props}
+              onTabPress={startTurn}
+              activeColor={colors.onPlum}
+              inactiveColor={colors.onPlumMuted}
+              style={styles.bar}
+              tabStyle={styles.tab}
+              indicatorStyle={styles.indicator}
+            />
+          </View>
+        )}
+        renderScene={({ route }) => (
+          <ScenarioPage
+            scenario={route.key}
+            inView={route === ROUTES[index]}
+            scrollEnabled={!sliding}
+            scroll={scroll}
+          />
+        )}
+      />
+    </SlidingContext>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.plum },
+  tab: { minHeight: 44, padding: 0 },
+  label: { fontSize: 15, fontWeight: "600" },
+  indicator: { height: 3, bottom: 2, backgroundColor: colors.onPlum },
+});
+
+const TAB_OPTIONS = { labelStyle: styles.label };

@@ -1,0 +1,88 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { Section } from "../Common/Section";
+import { AllocationBar } from "./AllocationBar";
+import { useFigures } from "./contexts";
+import { DebtChart } from "./DebtChart";
+import { Figure } from "./Figure";
+import { FollowUpLoans } from "./FollowUpLoans";
+import { Input } from "./Input";
+import { RentDonut } from "./RentDonut";
+import { Rents } from "./Rents";
+import { Subheading } from "./Subheading";
+import { WhatIf } from "./WhatIf";
+
+/** A page's content. It renders once; each part follows the figures by itself. */
+export const Sections = memo(function Sections() {
+  return (
+    <>
+      <WhatIf />
+      <Section title="Standard">
+        <RentDonut />
+        <Rents />
+        <View>
+          <Subheading title="Costs" />
+          <Input field="ancillaryPct" />
+          <Input field="mgmtPerMonth" />
+          <Input field="reservePerM2Year" />
+        </View>
+        <View>
+          <Figure name="annualRent" />
+          <Figure name="totalCost" />
+          <Figure name="factor" />
+          <Figure name="grossYieldPct" />
+          <Figure name="yieldOnPricePct" />
+          <Figure name="netYieldPct" />
+        </View>
+      </Section>
+      <Section title="Refinancing">
+        <View>
+          <Input field="equity" />
+          <Input field="interestPct" />
+          <Input field="repaymentPct" />
+          <Input field="fixedYears" />
+        </View>
+        <View>
+          <Figure name="loan" />
+          <Figure name="debtService" />
+          <Figure name="cashFlow" />
+          <Figure name="remainingDebt" />
+          <Figure name="payoffMonths" />
+        </View>
+        <DebtChart />
+        <FollowUpLoans />
+      </Section>
+      <Section title="Remaining useful life">
+        <View>
+          <Input field="yearBuilt" />
+          <Input field="valuationYear" />
+          <Input field="totalLifeYears" />
+        </View>
+        <Figure name="remainingLife" missing="enter year built" />
+      </Section>
+      <Section title="Allocation">
+        <View>
+          <Input field="plotArea" />
+          <Input field="landValuePerM2" />
+          <Input field="landSharePct" />
+        </View>
+        <AllocationBar />
+        <View>
+          <Figure name="landShare" missing="enter land value" />
+          <Figure name="buildingShare" />
+          <Depreciation />
+        </View>
+      </Section>
+    </>
+  );
+});
+
+function Depreciation() {
+  const { buildingShare } = useFigures().figures;
+  return (
+    <Figure
+      name="depreciation"
+      missing={buildingShare !== null && "enter year built"}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { focusWithCaret, isKeyboardOpen } from "./keyboard";
+
+/**
+ * The text being typed, which both pages share, and the focus that passes between them.
+ *
+ * A field is `{ id, place, scenario }`. Twins on the two pages have the same `place`. They share
+ * their text if they also have the same `id`, which a unit's two rents have not.
+ */
+export function createDrafts() {
+  const drafts = new Map();
+  const listeners = new Set();
+  const inputs = new Map();
+  let focused = null;
+  let carried = null;
+
+  function set(id, draft) {
+    if (draft) drafts.set(id, draft);
+    else if (!drafts.delete(id)) return;
+    for (const listener of listeners) listener();
+  }
+
+  return {
+    /** `{ text, before, error, errorShown }`, or undefined where the stored value shows. */
+    get: (id) => drafts.get(id),
+    set,
+    clear: () => [...drafts.keys()].forEach((id) => set(id, null)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** Returns a function that forgets the field again. */
+    register(field, inputRef) {
+      inputs.set(field, inputRef);
+      return () => {
+        inputs.delete(field);
+        if (focused === field) focused = null;
+      };
+    },
+
+    enter: (field) => void (focused = field),
+
+    /** Valid text gives way to the stored value. Invalid text stays, with its reason. */
+    leave(field) {
+      if (focused === field) focused = null;
+      if (focused?.id === field.id) return;
+      const draft = drafts.get(field.id);
+      set(field.id, draft?.error && { ...draft, errorShown: true });
+    },
+
+    /** Call as a page starts to turn: a phone may blur the field before the turn ends. */
+    pickUp() {
+      carried =
+        focused && isKeyboardOpen()
+          ? { ...focused, draft: drafts.get(focused.id) }
+          : null;
+    },
+
+    /** Gives the focus to the twin, on the page of `scenario`, of the field that was picked up. */
+    putDown(scenario) {
+      const from = carried;
+      carried = null;
+      const twin = [...inputs.keys()].find(
+        (field) => field.scenario === scenario && field.place === from?.place,
+      );
+      if (!twin) return;
+      if (twin.id === from.id) set(twin.id, drafts.get(twin.id) ?? from.draft);
+      focused = twin;
+      focusWithCaret(
+        inputs.get(twin).current,
+        drafts.get(twin.id)?.text.length,
+      );
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import {
+  LONGEST_LOAN_YEARS,
+  NO_FIGURE,
+  counted,
+  inYearsAndMonths,
+} from "@acquisition-crm/core";
+import { format } from "../Common/format";
+
+const money = (value, currency) => format.money(value, currency);
+const percent = (value) => format.percent(value);
+
+function payoffTime(months) {
+  if (months === null) return `Not in ${LONGEST_LOAN_YEARS} years`;
+  return months === 0 ? "No loan" : inYearsAndMonths(months);
+}
+
+/** Each figure that a page shows: its label, and `show(value, currency)`. */
+export const FIGURES = {
+  annualRent: { label: "Annual rent", show: money },
+  totalCost: { label: "Total cost", show: money },
+  factor: { label: "Factor", show: (value) => format.factor(value) },
+  grossYieldPct: { label: "Gross yield", show: percent },
+  yieldOnPricePct: {
+    label: "Yield on price",
+    caption: "As brokers quote it",
+    show: percent,
+  },
+  netYieldPct: { label: "Net yield", show: percent },
+  cashFlow: { label: "Cash flow", caption: "Per month", show: money },
+  breakEvenPrice: {
+    label: "Breaks even at",
+    title: "Break-even price",
+    show: money,
+  },
+  loan: { label: "Loan", show: money },
+  debtService: { label: "Debt service", caption: "Per month", show: money },
+  remainingDebt: {
+    label: "Remaining debt",
+    caption: "After the fixed years",
+    show: money,
+  },
+  payoffMonths: { label: "Paid off", show: payoffTime },
+  remainingLife: {
+    label: "Remaining life",
+    title: "Remaining useful life",
+    show: (years) => (years === null ? NO_FIGURE : counted(years, "year")),
+  },
+  landShare: { label: "Land", show: money },
+  buildingShare: { label: "Building", show: money },
+  depreciation: {
+    label: "Depreciation per year",
+    caption: "Estimate, not the tax figure",
+    show: money,
+  },
+};

@@ -1,0 +1,22 @@
+/** Keeps the page that is out of view at the scroll position of the one in view. */
+export function createSharedScroll() {
+  const views = new Map();
+  let leader = null;
+  let y = 0;
+
+  function align() {
+    for (const [scenario, view] of views)
+      if (scenario !== leader) view?.scrollTo({ y, animated: false });
+  }
+
+  return {
+    attach: (scenario, view) => void views.set(scenario, view),
+    lead(scenario, offset) {
+      leader = scenario;
+      y = offset;
+      align();
+    },
+    /** For the start of a turn: the other page may have been too short to follow. */
+    align,
+  };
+}

@@ -1,0 +1,88 @@
+import { parseNumber, typeNumber } from "@acquisition-crm/core";
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { format } from "../Common/format";
+import { keypadFor } from "../Common/TextField";
+import { useControls, useScenario } from "./contexts";
+
+// Long enough that "19" on the way to "1970" raises no complaint.
+const ERROR_PAUSE_MS = 900;
+
+const { locale } = format;
+
+export const asTyped = (value, kind) => typeNumber(value, { kind, locale });
+
+export function useDraft(id) {
+  const { drafts } = useControls();
+  return useSyncExternalStore(drafts.subscribe, () => drafts.get(id));
+}
+
+export const shownError = (draft) => (draft?.errorShown ? draft.error : null);
+
+/**
+ * A number that counts as it is typed: each valid text goes to `onValue`, and an invalid one
+ * brings back the value from before the typing. `check(value)` may give a further problem.
+ */
+export function useNumberInput({
+  id,
+  place = id,
+  kind,
+  value,
+  check,
+  onValue,
+}) {
+  const { drafts } = useControls();
+  const scenario = useScenario();
+  const draft = useDraft(id);
+  const [focused, setFocused] = useState(false);
+  const field = useMemo(() => ({ id, place, scenario }), [id, place, scenario]);
+  const ref = useRef(null);
+
+  useEffect(() => drafts.register(field, ref), [drafts, field]);
+  useEffect(() => {
+    if (!draft?.error || draft.errorShown) return;
+    const show = () => drafts.set(id, { ...draft, errorShown: true });
+    const timer = setTimeout(show, ERROR_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [drafts, id, draft]);
+
+  function onChangeText(text) {
+    const last = drafts.get(id);
+    const before = last && !last.error ? last.before : value;
+    const read = parseNumber(text, { kind, locale });
+    const error = read.error ?? check?.(read.value);
+    drafts.set(id, {
+      text,
+      before,
+      error,
+      errorShown: last?.errorShown && Boolean(error),
+    });
+    onValue(error ? before : read.value);
+  }
+
+  return {
+    focused,
+    error: shownError(draft),
+    input: {
+      ...keypadFor(kind),
+      ref,
+      value: draft?.text ?? asTyped(value, kind),
+      // A new number replaces the old one, but half-typed text is continued.
+      selectTextOnFocus: !draft,
+      onChangeText,
+      onFocus() {
+        drafts.enter(field);
+        setFocused(true);
+      },
+      onBlur() {
+        drafts.leave(field);
+        setFocused(false);
+      },
+    },
+  };
+}
