@@ -89,8 +89,11 @@ function positionWins(device, merged) {
 export function mergeRecords(entity, server, device) {
   let merged = server;
   const take = (key) => {
-    if (merged === server)
-      merged = { ...server, changedAt: { ...server.changedAt } };
+    if (merged === server) {
+      // Not a spread: V8 is several times slower at adding fields to its result.
+      merged = Object.assign({}, server);
+      merged.changedAt = Object.assign({}, server.changedAt);
+    }
     for (const field of fieldsOf(entity, key)) {
       if (device[field] !== undefined) merged[field] = device[field];
     }
