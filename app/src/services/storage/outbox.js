@@ -41,6 +41,18 @@ function selectWaiting(sql, { after, maxOps, maxBytes }) {
   );
 }
 
+const removeOps = (sql, ops) =>
+  sql.runAsync(
+    "DELETE FROM outbox WHERE (recordId, opId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))",
+    [JSON.stringify(ops.map(({ recordId, id }) => [recordId, id]))],
+  );
+
+const markFailed = (sql, { recordId, id }, reason) =>
+  sql.runAsync(
+    "UPDATE outbox SET refusal = ? WHERE recordId = ? AND opId = ?",
+    [reason, recordId, id],
+  );
+
 export function createOutbox({ database, clock }) {
   return {
     /** The next waiting ops behind position `after`, oldest first, and the last one's position. */
@@ -52,32 +64,22 @@ export function createOutbox({ database, clock }) {
       };
     },
 
-    /** Removes accepted ops and marks refused ones. An op that was replaced meanwhile stays. */
-    settle(ops, results) {
-      const outcomes = ops.map(({ id, recordId }, index) => {
-        const { status, error } = results[index];
-        return [
-          id,
-          recordId,
-          status === 200 ? null : (error?.message ?? `Refused (${status})`),
-        ];
-      });
-      return database.transact(async (sql) => {
-        await sql.runAsync(
-          `DELETE FROM outbox WHERE (recordId, opId) IN
-           (SELECT value ->> 1, value ->> 0 FROM json_each(?) WHERE value ->> 2 IS NULL)`,
-          [JSON.stringify(outcomes)],
+    /**
+     * Removes accepted ops and marks those with a 4xx as failed. Any other op goes on waiting, and
+     * so does one that was replaced meanwhile.
+     */
+    settle: (ops, results) =>
+      database.transact(async (sql) => {
+        await removeOps(
+          sql,
+          ops.filter((_, index) => results[index].status === 200),
         );
-        for (const [opId, recordId, refusal] of outcomes.filter(
-          ([, , refusal]) => refusal,
-        )) {
-          await sql.runAsync(
-            "UPDATE outbox SET refusal = ? WHERE recordId = ? AND opId = ?",
-            [refusal, recordId, opId],
-          );
+        for (const [index, op] of ops.entries()) {
+          const { status, error } = results[index];
+          if (status >= 400 && status < 500)
+            await markFailed(sql, op, error?.message ?? `Refused (${status})`);
         }
-      });
-    },
+      }),
 
     counts: () =>
       database.read((sql) =>

@@ -1,41 +1,87 @@
-// One round with the server. The mark is always saved before what it vouches for, so that a
-// kill in between cannot hide a restored server.
+// One round with the server. One request is under way at a time, so marks arrive in order, and
+// the database works on the batches before and after it meanwhile. The mark is always saved
+// before what it vouches for, so that a kill in between cannot hide a restored server.
 import { LIMITS } from "@acquisition-crm/core";
 
 const ENVELOPE_BYTES = 1024;
+const PAGE_RECORDS = 500;
+const BEGINNING = new Date(0).toISOString();
 
-export async function pushWaiting({ outbox, client, cursor }) {
-  const maxBytes = LIMITS.pushBytes - ENVELOPE_BYTES;
-  let maxOps = LIMITS.pushOps;
-  let after = 0;
+/** Like `Promise.all`, but a failure waits for the rest, so that no work outlives its run. */
+async function together(...work) {
+  await Promise.allSettled(work);
+  return Promise.all(work);
+}
 
-  for (;;) {
-    const { ops, last } = await outbox.nextBatch({ after, maxOps, maxBytes });
-    if (ops.length === 0) return;
-    try {
-      const { results, mark } = await client.push(ops, cursor.get().mark);
-      await cursor.update({ mark });
-      await outbox.settle(ops, results);
-      after = last;
-    } catch (error) {
-      if (error.status !== 413 || ops.length === 1) throw error;
-      maxOps = Math.ceil(ops.length / 2);
-    }
+// `echo` is a stretch of the server's changes that holds only what this push sent. A device that
+// has everything before it need not pull it back.
+const skipping = (echo, { since = BEGINNING }) =>
+  echo?.since === since ? { since: echo.nextSince } : {};
+
+/** The result of each op, or null when the batch is too large and can be halved. */
+async function send({ client, cursor }, ops) {
+  try {
+    const { results, mark, echo } = await client.push(ops, cursor.get().mark);
+    await cursor.update({ mark, ...skipping(echo, cursor.get()) });
+    return results;
+  } catch (error) {
+    if (error.status === 413 && ops.length > 1) return null;
+    throw error;
   }
 }
 
-export async function pullChanges({ records, client, cursor }) {
-  for (let hasMore = true; hasMore;) {
-    const page = await client.pull({ ...cursor.get(), limit: 500 });
-    await cursor.update({ mark: page.mark });
+async function pushWaiting(parts, maxOps = LIMITS.pushOps) {
+  const { outbox } = parts;
+  const maxBytes = LIMITS.pushBytes - ENVELOPE_BYTES;
+  const batchAfter = (after) => outbox.nextBatch({ after, maxOps, maxBytes });
+
+  let batch = await batchAfter(0);
+  let settling = null;
+  while (batch.ops.length > 0) {
+    const { ops, last } = batch;
+    const [results, next] = await together(
+      send(parts, ops),
+      batchAfter(last),
+      settling,
+    );
+    if (!results) return pushWaiting(parts, Math.ceil(ops.length / 2));
+    settling = outbox.settle(ops, results);
+    batch = next;
+  }
+  await settling;
+}
+
+async function pullChanges({ records, client, cursor }) {
+  const fetchPage = (since) =>
+    client.pull({ since, mark: cursor.get().mark, limit: PAGE_RECORDS });
+
+  async function store(page) {
     if (page.records.length > 0) await records.storePulled(page.records);
     await cursor.update({ since: page.nextSince });
-    hasMore = page.hasMore;
+  }
+
+  for (let page = await fetchPage(cursor.get().since); page;) {
+    await cursor.update({ mark: page.mark });
+    [page] = await together(
+      page.hasMore && fetchPage(page.nextSince),
+      store(page),
+    );
   }
 }
 
-/** The server was restored from a backup, and this device may hold what it lost. */
-export async function startOver({ outbox, cursor }) {
-  await outbox.queueEverything();
-  await cursor.update({ since: undefined, mark: undefined });
+async function pushThenPull(parts) {
+  await pushWaiting(parts);
+  await pullChanges(parts);
+}
+
+export async function exchange(parts) {
+  try {
+    await pushThenPull(parts);
+  } catch (error) {
+    if (error.code !== "resync_required") throw error;
+    // The server was restored from a backup, and this device may hold what it lost.
+    await parts.outbox.queueEverything();
+    await parts.cursor.update({ since: undefined, mark: undefined });
+    await pushThenPull(parts);
+  }
 }

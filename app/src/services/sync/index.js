@@ -1,10 +1,18 @@
 import EventEmitter from "eventemitter3";
-import { pullChanges, pushWaiting, startOver } from "./exchange.js";
+import { exchange } from "./exchange.js";
 
 const AFTER_WRITE_MS = 2000;
 // A device cannot tell when a stopped server is back or another device has written, so it asks.
 const RETRY_MS = [3000, 10_000, 30_000];
 const IDLE_MS = 60_000;
+const LONGEST_WAIT_MS = 3_600_000;
+
+// The server may ask for a longer wait than ours. A wild figure would overflow the timer.
+const waitAfter = (failures, retryAfterMs = 0) =>
+  Math.min(
+    Math.max(RETRY_MS[failures] ?? IDLE_MS, retryAfterMs),
+    LONGEST_WAIT_MS,
+  );
 
 /**
  * Push, then pull, one run at a time. `events` emits "status" with
@@ -40,17 +48,6 @@ export function createSync(parts) {
     timer = { ms, cancel: clock.after(ms, run) };
   }
 
-  async function exchange() {
-    try {
-      await pushWaiting(parts);
-      await pullChanges(parts);
-    } catch (error) {
-      if (error.code !== "resync_required") throw error;
-      await startOver(parts);
-      await exchange();
-    }
-  }
-
   async function runOnce() {
     const startedAt = clock.now();
     timer?.cancel();
@@ -58,13 +55,13 @@ export function createSync(parts) {
     state = { ...state, running: true };
     announce();
     try {
-      await exchange();
+      await exchange(parts);
       await cursor.update({ lastSyncAt: new Date(clock.now()).toISOString() });
       state = { running: false, error: null, failures: 0 };
       events.emit("synced", { startedAt });
       runWithin(IDLE_MS);
     } catch ({ code, message, retryAfterMs }) {
-      runWithin(retryAfterMs ?? RETRY_MS[state.failures] ?? IDLE_MS);
+      runWithin(waitAfter(state.failures, retryAfterMs));
       state = {
         running: false,
         error: { code, message },
@@ -95,10 +92,11 @@ export function createSync(parts) {
     events,
     status,
     run,
-    /** Starts no more runs. One that is under way ends with its database. */
+    /** Starts no more runs. One that is under way ends at its next write. */
     stop() {
       stopped = true;
       timer?.cancel();
+      cursor.close();
       records.events.off("queued", onQueued);
       events.removeAllListeners();
     },
