@@ -1,1 +1,44 @@
-export const screens = {};
+import { tabNamed } from "../Common/Icon";
+import { ContactDetail } from "./ContactDetail";
+import { ContactEdit } from "./ContactEdit";
+import { Contacts } from "./Contacts";
+import { EmailCompose } from "./EmailCompose";
+import { PropertyContacts } from "./PropertyContacts";
+
+const contactsTab = tabNamed("Contacts", "account-multiple");
+
+export const mainTabs = {
+  Contacts: {
+    screen: Contacts,
+    linking: "contacts",
+    options: { ...contactsTab, headerShown: false },
+  },
+};
+
+export const propertyTabs = {
+  PropertyContacts: {
+    screen: PropertyContacts,
+    linking: "contacts",
+    options: contactsTab,
+  },
+};
+
+export const screens = {
+  Contact: {
+    screen: ContactDetail,
+    linking: "contacts/:contactId",
+    options: { title: "Contact" },
+  },
+  ContactEdit: {
+    screen: ContactEdit,
+    linking: "contacts/edit/:contactId?",
+    options: ({ route }) => ({
+      title: route.params?.contactId ? "Edit contact" : "New contact",
+    }),
+  },
+  EmailCompose: {
+    screen: EmailCompose,
+    linking: "contacts/email/:contactId",
+    options: { title: "New e-mail" },
+  },
+};

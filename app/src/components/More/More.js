@@ -1,32 +1,95 @@
-import { useNavigation } from "@react-navigation/native";
+import { counted } from "@acquisition-crm/core";
 import { useDispatch, useSelector } from "react-redux";
 import { signOut } from "../../actions/session";
 import { selectSession } from "../../reducers/session";
-import { ListRow } from "../Common/ListRow";
+import { selectSync } from "../../reducers/sync";
+import { selectPendingUploadCount } from "../../reducers/uploads";
+import { Callout } from "../Common/Callout";
 import { Page } from "../Common/Page";
 import { Section } from "../Common/Section";
+import { DeleteAccountRow } from "./DeleteAccountRow";
+import { describeSync } from "./describeSync";
+import { MenuRow } from "./MenuRow";
+import { SignOutRow } from "./SignOutRow";
 
-export function More() {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const { user, inDemo, serverUrl } = useSelector(selectSession);
+function YourData({ uploadStatus, children }) {
+  return (
+    <Section flush title="Your data">
+      {children}
+      <MenuRow
+        icon="cloud-upload-outline"
+        title="Uploads"
+        detail={uploadStatus}
+        opens="Uploads"
+      />
+      <MenuRow icon="shield-lock-outline" title="Privacy" opens="Privacy" />
+    </Section>
+  );
+}
+
+function SignedIn({ email, serverUrl }) {
+  const syncStatus = useSelector((state) => describeSync(selectSync(state)));
+  const uploads = useSelector(selectPendingUploadCount);
 
   return (
     <Page>
       <Section flush title="Account">
-        {inDemo ? (
-          <ListRow
-            title="Create account"
-            onPress={() => navigation.navigate("Register")}
-          />
-        ) : (
-          <ListRow title={user.email} detail={serverUrl} />
-        )}
-        <ListRow
-          title={inDemo ? "Leave demo" : "Sign out"}
+        <MenuRow icon="account-outline" title={email} detail={serverUrl} />
+        <SignOutRow />
+      </Section>
+      <YourData
+        uploadStatus={
+          uploads > 0
+            ? `${counted(uploads, "file")} waiting`
+            : "Nothing is waiting"
+        }
+      >
+        <MenuRow
+          icon="sync"
+          title="Sync status"
+          detail={syncStatus}
+          opens="SyncStatus"
+        />
+      </YourData>
+      <Section flush>
+        <DeleteAccountRow email={email} />
+      </Section>
+    </Page>
+  );
+}
+
+function Demo() {
+  const dispatch = useDispatch();
+
+  return (
+    <Page>
+      <Callout
+        icon="flask-outline"
+        message="You are trying the demo"
+        detail="What you enter stays on this device. Nothing is synced or backed up."
+      />
+      <Section flush title="Account">
+        <MenuRow
+          icon="account-plus-outline"
+          title="Create account"
+          opens="Register"
+        />
+        <MenuRow
+          icon="logout"
+          title="Leave demo"
           onPress={() => dispatch(signOut())}
         />
       </Section>
+      <YourData uploadStatus="On this device only" />
     </Page>
+  );
+}
+
+export function More() {
+  const { user, serverUrl } = useSelector(selectSession);
+  return user ? (
+    <SignedIn email={user.email} serverUrl={serverUrl} />
+  ) : (
+    <Demo />
   );
 }

@@ -1,10 +1,34 @@
+import { useSelector } from "react-redux";
+import { selectIsSignedIn } from "../../reducers/session";
 import { tabNamed } from "../Common/Icon";
 import { More } from "./More";
+import { MoreTabButton } from "./MoreTabButton";
+import { Privacy } from "./Privacy";
+import { SyncStatus } from "./SyncStatus";
+
+const useIsSignedIn = () => useSelector(selectIsSignedIn);
 
 export const mainTabs = {
   More: {
     screen: More,
     linking: "more",
-    options: tabNamed("More", "dots-horizontal"),
+    options: {
+      ...tabNamed("More", "dots-horizontal"),
+      tabBarButton: (props) => <MoreTabButton {...props} />,
+    },
+  },
+};
+
+export const screens = {
+  SyncStatus: {
+    if: useIsSignedIn,
+    screen: SyncStatus,
+    linking: "more/sync-status",
+    options: { title: "Sync status" },
+  },
+  Privacy: {
+    screen: Privacy,
+    linking: "more/privacy",
+    options: { title: "Privacy" },
   },
 };

@@ -1,0 +1,75 @@
+import {
+  ONE_PHONE_NUMBER,
+  linkId,
+  mailLogText,
+  mailtoUrl,
+  telUrl,
+} from "@acquisition-crm/core";
+import { selectContact } from "../reducers/contacts";
+import { noticeShown, problemShown } from "../reducers/notice";
+import * as mailComposer from "../services/device/mailComposer";
+import { openInOtherApp } from "../services/device/otherApp";
+import { activity, attempt, deleteRecord, saveEdits } from "./records";
+
+const link = (propertyId, contactId) => ({
+  entity: "PropertyContact",
+  id: linkId(propertyId, contactId),
+  // The same id serves again after an unlink.
+  fields: { propertyId, contactId, deleted: false },
+});
+
+export const linkContact = (propertyId, contactId) =>
+  saveEdits(link(propertyId, contactId));
+
+export const unlinkContact = (propertyId, contactId) =>
+  deleteRecord("PropertyContact", linkId(propertyId, contactId));
+
+/** Creates or changes a contact, and links it to the property if one is given. */
+export const saveContact = (id, fields, propertyId) =>
+  saveEdits(
+    { entity: "Contact", id, fields },
+    ...(propertyId ? [link(propertyId, id)] : []),
+  );
+
+/** Opens the dialer and logs the call, on the property too if one is given. */
+export const callContact = (contact, propertyId) => async (dispatch) => {
+  const url = telUrl(contact.phone);
+  if (!url) return dispatch(problemShown(`Not dialled. ${ONE_PHONE_NUMBER}`));
+  try {
+    await openInOtherApp(url);
+  } catch {
+    // On iOS, declining the system's own question ends here as well.
+    return dispatch(noticeShown("No call was started."));
+  }
+  const about = { contactId: contact.id, propertyId };
+  dispatch(saveEdits(activity("call", `Called ${contact.name}`, about)));
+};
+
+async function handOver(message) {
+  if (await mailComposer.hasMailComposer())
+    return mailComposer.composeMail(message);
+  await openInOtherApp(mailtoUrl(message));
+  return "written";
+}
+
+/**
+ * Hands a draft to the mail app and logs it on return. Resolves to whether it was logged, which
+ * may be never. The Activity takes the draft's id, so a second try adds no second entry.
+ */
+export const sendMail = (draft) => async (dispatch, getState) => {
+  const { id, contactId, propertyId, subject, body } = draft;
+  const { name, email: address } = selectContact(getState(), contactId);
+  let outcome;
+
+  const worked = await dispatch(
+    attempt("The e-mail ran into a problem.", async ({ records }) => {
+      outcome = await handOver({ address, subject, body });
+      if (outcome === "cancelled") return;
+      const text = mailLogText({ outcome, name, subject, body });
+      await records.save([
+        { ...activity("email", text, { contactId, propertyId }), id },
+      ]);
+    }),
+  );
+  return worked && outcome !== "cancelled";
+};

@@ -1,0 +1,24 @@
+import { deviceDetails } from "../services/device/deviceDetails";
+import { currentWorkspace } from "../services/session";
+import { attempt } from "./records";
+
+export const syncNow = () => () => currentWorkspace().sync.run();
+
+/** Resolves to the refused ops, as `{ id, entity, reason, record }`. */
+export const listFailedOps = () => async (dispatch) => {
+  let failed = [];
+  await dispatch(
+    attempt("Could not be read.", async ({ outbox }) => {
+      failed = await outbox.failed();
+    }),
+  );
+  return failed;
+};
+
+export const retryOp = (opId) =>
+  attempt("Not retried.", async ({ outbox, sync }) => {
+    await outbox.retry(opId);
+    await sync.run();
+  });
+
+export const describeDevice = () => deviceDetails;

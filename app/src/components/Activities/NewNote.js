@@ -1,0 +1,43 @@
+import { validateFields } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
+import { useDispatch } from "react-redux";
+import { activity, saveEdits } from "../../actions/records";
+import { Button } from "../Common/Button";
+import { FormField } from "../Common/FormField";
+import { Page } from "../Common/Page";
+import { Section } from "../Common/Section";
+import { useEditForm } from "../Common/useEditForm";
+
+export function NewNote({ route }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { propertyId } = route.params;
+  const form = useEditForm({
+    initial: { text: null },
+    validate: (values) => validateFields("Activity", values),
+  });
+
+  const save = form.submit(
+    ({ values }) =>
+      dispatch(saveEdits(activity("note", values.text, { propertyId }))),
+    () => navigation.goBack(),
+  );
+
+  return (
+    <Page footer={<Button mode="contained" label="Save" onPress={save} />}>
+      <Section>
+        <FormField
+          form={form}
+          name="text"
+          label="Note"
+          multiline
+          autoFocus
+          inputStyle={styles.note}
+        />
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ note: { minHeight: 160 } });

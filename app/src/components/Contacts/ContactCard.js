@@ -1,0 +1,82 @@
+import { CONTACT_ROLES, initialsOf } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, Text, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { callContact } from "../../actions/contacts";
+import { ActionRow } from "../Common/ActionRow";
+import { Avatar } from "../Common/Avatar";
+import { Icon } from "../Common/Icon";
+import { ListRow } from "../Common/ListRow";
+import { colors, layout, space, text } from "../Common/theme";
+
+/** Who the contact is, and the ways to reach them. */
+export function ContactCard({ contact, propertyId }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { id: contactId, name, role, company } = contact;
+  const channels = [
+    {
+      label: "Call",
+      icon: "phone-outline",
+      kind: "Phone",
+      address: contact.phone,
+      onPress: () => dispatch(callContact(contact, propertyId)),
+    },
+    {
+      label: "E-mail",
+      icon: "email-outline",
+      kind: "E-mail",
+      address: contact.email,
+      onPress: () =>
+        navigation.navigate("EmailCompose", { contactId, propertyId }),
+    },
+  ];
+  const edit = {
+    label: "Edit",
+    icon: "pencil-outline",
+    onPress: () => navigation.navigate("ContactEdit", { contactId }),
+  };
+
+  return (
+    <View>
+      <View style={styles.card}>
+        <View style={layout.row}>
+          <Avatar letters={initialsOf(name)} size={64} />
+          <View style={layout.fill}>
+            <Text role="heading" style={text.heading}>
+              {name}
+            </Text>
+            <Text style={text.muted}>{CONTACT_ROLES[role]}</Text>
+            {Boolean(company) && <Text style={text.muted}>{company}</Text>}
+          </View>
+        </View>
+        <ActionRow
+          actions={[
+            ...channels.map((way) => ({ ...way, disabled: !way.address })),
+            edit,
+          ]}
+        />
+      </View>
+      {channels
+        .filter(({ address }) => address)
+        .map(({ kind, icon, address, onPress }) => (
+          <ListRow
+            key={kind}
+            title={address}
+            detail={kind}
+            trailing={<Icon name={icon} color={colors.plum} />}
+            onPress={onPress}
+          />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...layout.hairlineBelow,
+    gap: space.l,
+    padding: space.l,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,75 @@
+import { STAGES } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { SectionList, StyleSheet, Text } from "react-native";
+import { useSelector } from "react-redux";
+import { selectContact, selectPropertiesOf } from "../../reducers/contacts";
+import { ActivityRow } from "../Common/ActivityRow";
+import { Avatar } from "../Common/Avatar";
+import { Gone } from "../Common/Gone";
+import { ListHeading } from "../Common/ListHeading";
+import { ListRow } from "../Common/ListRow";
+import { RowList } from "../Common/RowList";
+import { space, text } from "../Common/theme";
+import { useActivities } from "../Common/useActivities";
+import { ContactCard } from "./ContactCard";
+
+function PropertyRow({ property }) {
+  const navigation = useNavigation();
+  const { id: propertyId, title, stage, city } = property;
+  return (
+    <ListRow
+      title={title}
+      detail={[STAGES[stage], city].filter(Boolean).join(" · ")}
+      leading={<Avatar icon="office-building-outline" size={36} />}
+      onPress={() => navigation.navigate("Property", { propertyId })}
+    />
+  );
+}
+
+export function ContactDetail({ route }) {
+  const { contactId, propertyId } = route.params;
+  const contact = useSelector((state) => selectContact(state, contactId));
+  const properties = useSelector((state) =>
+    selectPropertiesOf(state, contactId),
+  );
+  const activities = useActivities("contactId", contactId);
+  if (!contact) return <Gone noun="contact" />;
+
+  const sections = [
+    {
+      title: "Properties",
+      data: properties,
+      renderItem: ({ item }) => <PropertyRow property={item} />,
+      whenEmpty: "Link this contact on a property's Contacts tab.",
+    },
+    {
+      title: "History",
+      data: activities ?? [],
+      renderItem: ({ item }) => <ActivityRow namesProperty activity={item} />,
+      whenEmpty:
+        activities && "Calls, e-mails and completed tasks appear here.",
+    },
+  ];
+
+  return (
+    <RowList
+      as={SectionList}
+      sections={sections}
+      ListHeaderComponent={
+        <ContactCard contact={contact} propertyId={propertyId} />
+      }
+      renderSectionHeader={({ section }) => (
+        <ListHeading title={section.title} count={section.data.length} />
+      )}
+      renderSectionFooter={({ section }) =>
+        section.data.length === 0 && (
+          <Text style={styles.hint}>{section.whenEmpty}</Text>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { ...text.muted, paddingHorizontal: space.l },
+});

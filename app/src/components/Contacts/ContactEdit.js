@@ -1,0 +1,106 @@
+import { CONTACT_ROLES, contactProblems } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { v4 as newId } from "uuid";
+import { saveContact } from "../../actions/contacts";
+import { selectContact } from "../../reducers/contacts";
+import { Button } from "../Common/Button";
+import { Choices } from "../Common/Choices";
+import { DeleteButton } from "../Common/DeleteButton";
+import { FormField } from "../Common/FormField";
+import { valuesOf } from "../Common/formValues";
+import { Gone } from "../Common/Gone";
+import { Page } from "../Common/Page";
+import { Section } from "../Common/Section";
+import { useEditForm } from "../Common/useEditForm";
+
+const FIELDS = ["name", "role", "company", "phone", "email"];
+
+export function ContactEdit({ route }) {
+  const { contactId, propertyId } = route.params ?? {};
+  const contact = useSelector((state) => selectContact(state, contactId));
+  return contactId && !contact ? (
+    <Gone noun="contact" />
+  ) : (
+    <ContactForm contact={contact} propertyId={propertyId} />
+  );
+}
+
+function ContactForm({ contact, propertyId }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [id] = useState(contact?.id ?? newId);
+  const form = useEditForm({
+    initial: valuesOf(contact ?? { role: "agent" }, FIELDS),
+    validate: contactProblems,
+  });
+
+  const save = form.submit(
+    ({ values, changes }) =>
+      dispatch(saveContact(id, contact ? changes : values, propertyId)),
+    () =>
+      contact || propertyId
+        ? navigation.goBack()
+        : navigation.replace("Contact", { contactId: id }),
+  );
+
+  return (
+    <Page footer={<Button mode="contained" label="Save" onPress={save} />}>
+      <Section>
+        <FormField
+          form={form}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          next="company"
+        />
+        <FormField
+          form={form}
+          name="role"
+          label="Role"
+          as={Choices}
+          options={CONTACT_ROLES}
+        />
+        <FormField
+          form={form}
+          name="company"
+          label="Company"
+          placeholder="Optional"
+          autoCapitalize="words"
+          autoCorrect={false}
+          next="phone"
+        />
+        <FormField
+          form={form}
+          name="phone"
+          label="Phone"
+          placeholder="Optional"
+          inputMode="tel"
+          autoComplete="off"
+          next="email"
+        />
+        <FormField
+          form={form}
+          name="email"
+          label="E-mail"
+          placeholder="Optional"
+          inputMode="email"
+          autoComplete="off"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Section>
+      {contact && (
+        <DeleteButton
+          entity="Contact"
+          id={id}
+          message={`${contact.name} is deleted on all your devices. Properties, their activities and tasks are kept.`}
+          // The contact's own page lies below this one.
+          onDeleted={() => navigation.pop(2)}
+        />
+      )}
+    </Page>
+  );
+}

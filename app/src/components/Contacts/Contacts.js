@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useDeferredValue, useState } from "react";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import {
+  selectContacts,
+  selectMatchingContacts,
+} from "../../reducers/contacts";
+import { AddButton } from "../Common/AddButton";
+import { EmptyState } from "../Common/EmptyState";
+import { FilterStrip } from "../Common/FilterStrip";
+import { HeaderSearch } from "../Common/HeaderSearch";
+import { RowList } from "../Common/RowList";
+import { layout } from "../Common/theme";
+import { ContactRow } from "./ContactRow";
+
+const ROLE_FILTERS = {
+  all: "All",
+  owner: "Owners",
+  agent: "Agents",
+  manager: "Managers",
+};
+
+export function Contacts() {
+  const navigation = useNavigation();
+  const [role, setRole] = useState("all");
+  const [query, setQuery] = useState("");
+  const searched = useDeferredValue(query.trim());
+  const hasContacts = useSelector((state) => selectContacts(state).length > 0);
+  const contacts = useSelector((state) =>
+    selectMatchingContacts(state, role, searched),
+  );
+
+  return (
+    <View style={layout.fill}>
+      <HeaderSearch
+        label="Search contacts"
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FilterStrip
+        label="Role"
+        options={ROLE_FILTERS}
+        value={role}
+        onChange={setRole}
+      />
+      <RowList
+        key={role}
+        data={contacts}
+        renderItem={({ item }) => <ContactRow contact={item} />}
+        empty={
+          hasContacts ? (
+            <EmptyState
+              icon="magnify"
+              title="No contact matches"
+              hint="Try another name or role."
+            />
+          ) : (
+            <EmptyState
+              icon="account-multiple-outline"
+              title="No contacts yet"
+              hint="Add the owners, agents and managers you deal with."
+            />
+          )
+        }
+      />
+      <AddButton
+        label="Add contact"
+        onPress={() => navigation.navigate("ContactEdit")}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import { mailProblems } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { v4 as newId } from "uuid";
+import { sendMail } from "../../actions/contacts";
+import { selectContacts } from "../../reducers/contacts";
+import { Button } from "../Common/Button";
+import { FormField } from "../Common/FormField";
+import { resolved } from "../Common/formValues";
+import { Page } from "../Common/Page";
+import { PickerField } from "../Common/PickerField";
+import { Section } from "../Common/Section";
+import { useLeaveGuard } from "../Common/useLeaveGuard";
+
+const DOUBLE_TAP_MS = 1000;
+
+function useRecipients() {
+  const contacts = useSelector(selectContacts);
+  return useMemo(
+    () =>
+      contacts
+        .filter((contact) => contact.email)
+        .map(({ id, name, email }) => ({ id, title: name, detail: email })),
+    [contacts],
+  );
+}
+
+// The composer may never return, so nothing on this screen waits for it.
+export function EmailCompose({ route }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { contactId, propertyId } = route.params;
+  const recipients = useRecipients();
+  const [id] = useState(newId);
+  const sentAt = useRef(-Infinity);
+  const form = useForm({
+    defaultValues: { contactId, subject: "", body: "" },
+    resolver(texts) {
+      const chosen = recipients.find((option) => option.id === texts.contactId);
+      const draft = { ...texts, contactId: chosen?.id ?? "" };
+      return resolved(draft, mailProblems(draft));
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  const send = form.handleSubmit(async (draft) => {
+    if (performance.now() - sentAt.current < DOUBLE_TAP_MS) return;
+    sentAt.current = performance.now();
+    const logged = await dispatch(sendMail({ ...draft, id, propertyId }));
+    if (!logged || !navigation.isFocused()) return;
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <Page footer={<Button mode="contained" label="Send" onPress={send} />}>
+      <Section>
+        <FormField
+          form={form}
+          name="contactId"
+          label="Recipient"
+          as={PickerField}
+          options={recipients}
+        />
+        <FormField
+          form={form}
+          name="subject"
+          label="Subject"
+          next="body"
+          // It wraps and keeps a pasted line break, but the return key still moves on.
+          multiline
+          blurOnSubmit
+          submitBehavior="submit"
+          inputStyle={styles.subject}
+        />
+        <FormField
+          form={form}
+          name="body"
+          label="Body"
+          hint="Send opens this message in your mail app."
+          multiline
+          inputStyle={styles.body}
+        />
+      </Section>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  subject: { minHeight: 0 },
+  body: { minHeight: 160 },
+});

@@ -1,0 +1,106 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { linkContact, unlinkContact } from "../../actions/contacts";
+import { selectContacts, selectContactsOf } from "../../reducers/contacts";
+import { AddButton } from "../Common/AddButton";
+import { Avatar } from "../Common/Avatar";
+import { useConfirm } from "../Common/ConfirmProvider";
+import { describeContact } from "../Common/describeContact";
+import { EmptyState } from "../Common/EmptyState";
+import { IconButton } from "../Common/IconButton";
+import { ListRow } from "../Common/ListRow";
+import { RowList } from "../Common/RowList";
+import { SearchPicker } from "../Common/SearchPicker";
+import { layout } from "../Common/theme";
+import { usePropertyId } from "../Common/useDeal";
+import { ContactRow } from "./ContactRow";
+
+function LinkPicker({ propertyId, linked, onClose }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const contacts = useSelector(selectContacts);
+  const options = useMemo(
+    () =>
+      contacts
+        .filter((contact) => !linked.includes(contact))
+        .map(describeContact),
+    [contacts, linked],
+  );
+
+  return (
+    <SearchPicker
+      label="Find a contact"
+      options={options}
+      onClose={onClose}
+      onPick={(contactId) => {
+        onClose();
+        dispatch(linkContact(propertyId, contactId));
+      }}
+      listHeader={
+        <ListRow
+          title="New contact"
+          leading={<Avatar icon="account-plus-outline" />}
+          onPress={() => {
+            onClose();
+            navigation.navigate("ContactEdit", { propertyId });
+          }}
+        />
+      }
+    />
+  );
+}
+
+export function PropertyContacts() {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const propertyId = usePropertyId();
+  const linked = useSelector((state) => selectContactsOf(state, propertyId));
+  const [linking, setLinking] = useState(false);
+
+  async function unlink({ id, name }) {
+    const agreed = await confirm({
+      title: "Unlink this contact?",
+      message: `${name} leaves this property and stays in your contacts.`,
+      action: "Unlink",
+    });
+    if (agreed) dispatch(unlinkContact(propertyId, id));
+  }
+
+  return (
+    <View style={layout.fill}>
+      <RowList
+        data={linked}
+        renderItem={({ item: contact }) => (
+          <ContactRow
+            contact={contact}
+            propertyId={propertyId}
+            control={
+              <IconButton
+                label={`Unlink ${contact.name}`}
+                icon="link-off"
+                onPress={() => unlink(contact)}
+              />
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="account-multiple-outline"
+            title="No contacts linked yet"
+            hint="Link this property's owner, agent or manager."
+          />
+        }
+      />
+      <AddButton label="Link contact" onPress={() => setLinking(true)} />
+      {linking && (
+        <LinkPicker
+          propertyId={propertyId}
+          linked={linked}
+          onClose={() => setLinking(false)}
+        />
+      )}
+    </View>
+  );
+}

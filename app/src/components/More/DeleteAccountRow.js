@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useDispatch } from "react-redux";
+import { deleteAccount } from "../../actions/session";
+import { problemShown } from "../../reducers/notice";
+import { useConfirm } from "../Common/ConfirmProvider";
+import { MenuRow } from "./MenuRow";
+
+export function DeleteAccountRow({ email }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const [deleting, setDeleting] = useState(false);
+
+  async function remove() {
+    const agreed = await confirm({
+      title: "Delete your account?",
+      message: `All properties, contacts, tasks, photos and voice notes of ${email} are removed from the server and from this device. This cannot be undone.`,
+      action: "Delete account",
+      destructive: true,
+    });
+    if (!agreed) return;
+    setDeleting(true);
+    await dispatch(deleteAccount()).catch(({ message }) =>
+      dispatch(problemShown(`Could not delete the account. ${message}`)),
+    );
+    setDeleting(false);
+  }
+
+  return (
+    <MenuRow
+      destructive
+      icon="delete-outline"
+      title="Delete account"
+      detail={deleting && "Deleting…"}
+      disabled={deleting}
+      onPress={remove}
+    />
+  );
+}

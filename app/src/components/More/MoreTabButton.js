@@ -1,0 +1,41 @@
+import { counted } from "@acquisition-crm/core";
+import { PlatformPressable } from "@react-navigation/elements";
+import { StyleSheet } from "react-native";
+import { Badge } from "react-native-paper";
+import { useSelector } from "react-redux";
+import { selectIsSignedIn } from "../../reducers/session";
+import { selectPendingUploadCount } from "../../reducers/uploads";
+import { colors, space } from "../Common/theme";
+
+/** The More tab with its badge, which the navigator's static options could not keep up to date. */
+export function MoreTabButton({ children, ...button }) {
+  const count = useSelector((state) =>
+    selectIsSignedIn(state) ? selectPendingUploadCount(state) : 0,
+  );
+  const name = count > 0 ? `${counted(count, "upload")} pending` : undefined;
+
+  return (
+    // A phone's screen reader takes the tab as one element, and reads the value after its name.
+    <PlatformPressable {...button} accessibilityValue={{ text: name }}>
+      {children}
+      {name && (
+        <Badge role="img" aria-label={name} size={18} style={styles.badge}>
+          {count}
+        </Badge>
+      )}
+    </PlatformPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: "absolute",
+    top: 2,
+    left: "50%",
+    marginLeft: space.xs,
+    fontSize: 12,
+    fontWeight: "700",
+    color: colors.text,
+    backgroundColor: colors.gold,
+  },
+});

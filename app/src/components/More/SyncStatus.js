@@ -1,0 +1,98 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import {
+  describeDevice,
+  listFailedOps,
+  syncNow,
+} from "../../actions/syncStatus";
+import { selectSync } from "../../reducers/sync";
+import { Button } from "../Common/Button";
+import { Callout } from "../Common/Callout";
+import { format } from "../Common/format";
+import { ListHeading } from "../Common/ListHeading";
+import { RowList } from "../Common/RowList";
+import { Section } from "../Common/Section";
+import { space, text } from "../Common/theme";
+import { ValueRow } from "../Common/ValueRow";
+import { describeSync } from "./describeSync";
+import { FailedOpRow } from "./FailedOpRow";
+
+function Summary({ sync }) {
+  const dispatch = useDispatch();
+  const { pending, failed, lastSyncAt, running, error } = sync;
+
+  return (
+    <View style={styles.cards}>
+      <Section>
+        <Text role="status" style={text.heading}>
+          {describeSync(sync)}
+        </Text>
+        {error && (
+          <Callout
+            message={error.message}
+            detail="Your work is safe on this device, and the app keeps trying."
+          />
+        )}
+        <ValueRow label="Pending" value={pending} />
+        <ValueRow label="Failed" value={failed} negative={failed > 0} />
+        <ValueRow
+          label="Last sync"
+          value={lastSyncAt ? format.dateTime(lastSyncAt) : "Never"}
+        />
+        <Button
+          mode="contained"
+          label="Sync now"
+          disabled={running}
+          onPress={() => dispatch(syncNow())}
+        />
+      </Section>
+    </View>
+  );
+}
+
+function DeviceDetails() {
+  const dispatch = useDispatch();
+  const [device] = useState(() => dispatch(describeDevice()));
+
+  return (
+    <View style={styles.cards}>
+      <Section title="This device">
+        <ValueRow label="Model" value={device.model} />
+        <ValueRow label="System" value={device.system} />
+        <ValueRow label="App version" value={device.appVersion} />
+      </Section>
+    </View>
+  );
+}
+
+export function SyncStatus() {
+  const dispatch = useDispatch();
+  const sync = useSelector(selectSync);
+  const [failedOps, setFailedOps] = useState([]);
+
+  // A run can change a reason and leave the count as it was.
+  useEffect(() => {
+    dispatch(listFailedOps()).then(setFailedOps);
+  }, [dispatch, sync.failed, sync.running]);
+
+  return (
+    <RowList
+      data={failedOps}
+      renderItem={({ item }) => <FailedOpRow op={item} />}
+      ListHeaderComponent={
+        <>
+          <Summary sync={sync} />
+          {failedOps.length > 0 && (
+            <ListHeading title="Refused by the server" />
+          )}
+        </>
+      }
+      ListFooterComponent={<DeviceDetails />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { paddingHorizontal: space.m, paddingTop: space.m },
+});

@@ -1,0 +1,95 @@
+import {
+  calendarDateOf,
+  formatAddress,
+  taskProblems,
+} from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { v4 as newId } from "uuid";
+import { saveEdits } from "../../actions/records";
+import {
+  selectContacts,
+  selectPropertiesByTitle,
+} from "../../reducers/contacts";
+import { selectRecord } from "../../reducers/records";
+import { Button } from "../Common/Button";
+import { DeleteButton } from "../Common/DeleteButton";
+import { describeContact } from "../Common/describeContact";
+import { FormField } from "../Common/FormField";
+import { valuesOf } from "../Common/formValues";
+import { Gone } from "../Common/Gone";
+import { Page } from "../Common/Page";
+import { PickerField } from "../Common/PickerField";
+import { Section } from "../Common/Section";
+import { useEditForm } from "../Common/useEditForm";
+import { DateField } from "./DateField";
+
+const FIELDS = ["title", "dueDate", "propertyId", "contactId"];
+
+const describeProperty = (property) => ({
+  id: property.id,
+  title: property.title,
+  detail: formatAddress(property),
+});
+
+function RecordPicker({ select, describe, ...field }) {
+  const records = useSelector(select);
+  const options = useMemo(() => records.map(describe), [records, describe]);
+  return <PickerField optional options={options} {...field} />;
+}
+
+export function TaskEdit({ route }) {
+  const taskId = route.params?.taskId;
+  const task = useSelector((state) => selectRecord(state, "Task", taskId));
+  return taskId && !task ? <Gone noun="task" /> : <TaskForm task={task} />;
+}
+
+function TaskForm({ task }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [id] = useState(task?.id ?? newId);
+  const form = useEditForm({
+    initial: valuesOf(task ?? { dueDate: calendarDateOf(new Date()) }, FIELDS),
+    validate: taskProblems,
+  });
+
+  const close = () => navigation.goBack();
+  const save = form.submit(({ values, changes }) => {
+    const fields = task ? changes : { ...values, status: "open" };
+    return dispatch(saveEdits({ entity: "Task", id, fields }));
+  }, close);
+
+  return (
+    <Page footer={<Button mode="contained" label="Save" onPress={save} />}>
+      <Section>
+        <FormField form={form} name="title" label="Title" autoFocus={!task} />
+        <FormField form={form} name="dueDate" label="Due date" as={DateField} />
+        <FormField
+          form={form}
+          name="propertyId"
+          label="Property"
+          as={RecordPicker}
+          select={selectPropertiesByTitle}
+          describe={describeProperty}
+        />
+        <FormField
+          form={form}
+          name="contactId"
+          label="Contact"
+          as={RecordPicker}
+          select={selectContacts}
+          describe={describeContact}
+        />
+      </Section>
+      {task && (
+        <DeleteButton
+          entity="Task"
+          id={id}
+          message={`${task.title} is deleted on all your devices.`}
+          onDeleted={close}
+        />
+      )}
+    </Page>
+  );
+}
