@@ -1,4 +1,5 @@
 import "./platformSetup";
+import "./src/services/backgroundCatchUp";
 import { registerRootComponent } from "expo";
 import { App } from "./App";
 

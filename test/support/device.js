@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { createBlobTransport } from "../../app/src/services/api/blobTransport.js";
 import { createClient } from "../../app/src/services/api/client.js";
 import { openWorkspace } from "../../app/src/services/workspace.js";
 import { createFakeClock } from "./fakeClock.js";
+import { createMemoryFiles, fakeFileTransport } from "./memoryFiles.js";
 import { openSqliteConnection } from "./sqliteConnection.js";
 
 export function memoryKeyValues() {
@@ -32,24 +34,34 @@ export function memoryCredentials(initial) {
   return credentials;
 }
 
-/** The app's real workspace under Node, signed in with `tokens`. */
+/**
+ * The app's real workspace under Node, signed in with `tokens`. Its files go to the real server at
+ * `serverUrl`, or else through `transport` to the fake.
+ */
 export async function openDevice({
   transport,
   tokens,
   path,
   keyValues = memoryKeyValues(),
   clock = createFakeClock(),
+  files = createMemoryFiles(),
+  serverUrl,
+  fileTransport = serverUrl
+    ? createBlobTransport({ serverUrl, files })
+    : fakeFileTransport(transport, files),
+  connection = openSqliteConnection(path),
   ...parts
 }) {
   const credentials = memoryCredentials(tokens);
   const client = createClient({ transport, credentials });
-  const connection = openSqliteConnection(path);
   const workspace = await openWorkspace({
     connection,
     client,
     keyValues,
     clock,
+    files,
+    fileTransport,
     ...parts,
   });
-  return { ...workspace, credentials, clock };
+  return { ...workspace, credentials, clock, files };
 }

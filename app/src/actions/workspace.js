@@ -3,6 +3,7 @@ import { recordsStored } from "../reducers/records";
 import { syncStatusChanged } from "../reducers/sync";
 import { locateWaitingAddresses } from "./places";
 import { loadRecords } from "./records";
+import { showUploads } from "./uploads";
 
 // These grow without bound, so the screens that show them load their own part.
 const LOADED_ON_DEMAND = ["Activity", "Answer", "Media"];
@@ -18,5 +19,6 @@ export const showWorkspace = (workspace) => async (dispatch) => {
     (entity) => !LOADED_ON_DEMAND.includes(entity),
   );
   await Promise.all(entities.map((entity) => dispatch(loadRecords(entity))));
+  await dispatch(showUploads(workspace));
   workspace.catchUp();
 };

@@ -3,6 +3,7 @@ import { createOutbox } from "./storage/outbox.js";
 import { createRecords } from "./storage/records.js";
 import { openCursor } from "./sync/cursor.js";
 import { createSync } from "./sync/index.js";
+import { openUploads } from "./uploads/index.js";
 
 /**
  * All that belongs to one account, or to the demo, on this device. It takes the device as
@@ -13,6 +14,9 @@ export async function openWorkspace({
   client,
   keyValues,
   clock,
+  files,
+  fileTransport,
+  online = true,
   demo = false,
 }) {
   const database = await openDatabase(connection);
@@ -22,6 +26,17 @@ export async function openWorkspace({
   const sync = demo
     ? null
     : createSync({ records, outbox, client, cursor, clock });
+  const uploads = await openUploads({
+    database,
+    records,
+    sync,
+    client,
+    fileTransport,
+    files,
+    clock,
+    online,
+    demo,
+  });
 
   return {
     client,
@@ -30,8 +45,10 @@ export async function openWorkspace({
     outbox,
     cursor,
     sync,
+    uploads,
     async close() {
       sync?.stop();
+      await uploads.stop();
       records.events.removeAllListeners();
       await database.close();
     },

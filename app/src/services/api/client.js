@@ -1,5 +1,6 @@
 // The client interface. A transport carries its requests: HTTP, or the in-memory fake.
 // `transport({ method, path, query, json, headers })` gives `{ status, headers, body }`.
+import { fileCalls } from "./fileCalls.js";
 import { REPLIES, readReply, unexpectedReply } from "./replies.js";
 import { createSignedCalls } from "./signedCalls.js";
 
@@ -51,6 +52,8 @@ export function createClient({ transport, credentials }) {
 
     mapLinks: ({ lat, lng }) =>
       call({ method: "GET", path: "/map", query: { lat, lng } }, REPLIES.map),
+
+    ...fileCalls(call),
 
     transcribe: (mediaId) =>
       call(

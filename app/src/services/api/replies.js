@@ -45,6 +45,13 @@ export const REPLIES = {
     precision: z.enum(["house", "street", "postcode", "town"]),
   }),
   map: z.object({ staticMapUrl: webUrl.nullable(), streetViewUrl: webUrl }),
+  upload: z.object({
+    id: z.string(),
+    remoteKey: z.string(),
+    size: z.number(),
+    sha256: z.string(),
+  }),
+  bytes: z.custom(ArrayBuffer.isView),
   transcript: z.object({
     state: z.enum(["none", "pending", "done", "failed"]),
     text: z.string().nullable(),
@@ -58,6 +65,15 @@ const refusalSchema = z.object({
     fields: z.record(z.string(), z.string()).optional(),
   }),
 });
+
+/** A body's JSON, or its text where it is something else. */
+export function jsonOrText(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
 
 export function unexpectedReply(status) {
   const message =

@@ -7,7 +7,7 @@ const isRejectedToken = (error) =>
 
 /**
  * Gives `call(request, schema)`, which sends the bearer token and refreshes it once on a 401.
- * `credentials` is `{ tokens(), renewed(tokens), expired() }`.
+ * A third argument is another transport for that request. `credentials` is `{ tokens(), renewed(tokens), expired() }`.
  */
 export function createSignedCalls({ transport, credentials }) {
   let refreshing = null;
@@ -30,10 +30,10 @@ export function createSignedCalls({ transport, credentials }) {
     await refreshing;
   }
 
-  return async function call(request, schema) {
+  return async function call(request, schema, via = transport) {
     const send = async (token) => {
       const headers = { ...request.headers, authorization: `Bearer ${token}` };
-      return readReply(await transport({ ...request, headers }), schema);
+      return readReply(await via({ ...request, headers }), schema);
     };
 
     const { token } = credentials.tokens();

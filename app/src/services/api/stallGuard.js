@@ -1,17 +1,19 @@
 /**
  * An abort signal that fires after `ms` without a call of `progressed`, so that a dead
- * transfer ends and a slow one does not.
+ * transfer ends and a slow one does not. It also fires with the caller's own `signal`.
  */
-export function createStallGuard(clock, ms) {
+export function createStallGuard(clock, ms, signal) {
   const controller = new AbortController();
+  const abort = () => controller.abort();
   let cancel = null;
   let ended = false;
 
   function progressed() {
     cancel?.();
-    if (!ended) cancel = clock.after(ms, () => controller.abort());
+    if (!ended) cancel = clock.after(ms, abort);
   }
   progressed();
+  signal?.addEventListener("abort", abort);
 
   return {
     signal: controller.signal,
@@ -19,6 +21,7 @@ export function createStallGuard(clock, ms) {
     end() {
       ended = true;
       cancel();
+      signal?.removeEventListener("abort", abort);
     },
   };
 }

@@ -2,10 +2,13 @@
 import { accountKey } from "@acquisition-crm/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { systemClock } from "../clock";
-import { watchConnectivity } from "../device/connectivity";
+import { isOnline, watchConnectivity } from "../device/connectivity";
 import { deleteDatabaseFile, openDatabaseFile } from "../device/databaseFile";
+import { createFileTransport } from "../device/fileTransport";
 import { watchForeground } from "../device/foreground";
+import { openMediaFiles } from "../device/mediaFiles";
 import { openWorkspace } from "../workspace";
+import { savedSession } from "./savedSession";
 
 export const DEMO_WORKSPACE = "demo";
 
@@ -13,17 +16,42 @@ export const workspaceNameOf = ({ serverUrl, user }) =>
   accountKey(serverUrl, user.id);
 
 export async function openDeviceWorkspace(name, client) {
+  const files = openMediaFiles(name);
+  const serverUrl = savedSession().account?.serverUrl;
   const workspace = await openWorkspace({
     connection: await openDatabaseFile(name),
     client,
     keyValues: AsyncStorage,
     clock: systemClock,
+    files,
+    fileTransport: createFileTransport({ serverUrl, files }),
+    online: await isOnline(),
     demo: name === DEMO_WORKSPACE,
   });
 
-  const catchUp = () => workspace.sync?.run();
+  const { sync, uploads } = workspace;
+
+  function connectionIs(online) {
+    uploads.setOnline(online);
+    uploads.tryWaiting();
+  }
+
+  // A suspended app hears of no change, so it asks.
+  function catchUp() {
+    isOnline().then(connectionIs);
+    return sync?.run();
+  }
+
+  // The server has written keys and started transcripts, which only a pull brings.
+  uploads.events.on("uploaded", () => {
+    if (uploads.list().every(({ uploadState }) => uploadState === "failed"))
+      sync.run();
+  });
   const unwatchers = [
-    watchConnectivity((online) => online && catchUp()),
+    watchConnectivity((online) => {
+      connectionIs(online);
+      if (online) sync?.run();
+    }),
     watchForeground((inForeground) => inForeground && catchUp()),
   ];
 
@@ -44,5 +72,6 @@ export async function wipeDeviceWorkspace(name) {
   const workspace = await openDeviceWorkspace(name, null);
   await workspace.cursor.remove();
   await workspace.close();
+  await openMediaFiles(name).removeAll();
   await deleteDatabaseFile(name);
 }

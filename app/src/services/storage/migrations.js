@@ -23,6 +23,22 @@ export const MIGRATIONS = [
     UNIQUE (recordId, entity)
   );
 
+  CREATE TABLE uploads (
+    id TEXT NOT NULL PRIMARY KEY,
+    viewingId TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    capturedUri TEXT NOT NULL,
+    localUri TEXT NOT NULL,
+    size INTEGER,
+    sha256 TEXT,
+    encodings INTEGER NOT NULL DEFAULT 0,
+    uploadState TEXT NOT NULL DEFAULT 'queued',
+    attempts INTEGER NOT NULL DEFAULT 0,
+    nextAttemptAt REAL,
+    errorCode TEXT,
+    error TEXT
+  );
+
   CREATE TABLE identity (id TEXT NOT NULL);
   INSERT INTO identity VALUES (lower(hex(randomblob(16))));
   `,

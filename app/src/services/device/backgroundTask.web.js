@@ -1,0 +1,2 @@
+/** A browser runs nothing once its tab is closed. */
+export function runInBackground() {}

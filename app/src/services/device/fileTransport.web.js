@@ -1,0 +1,1 @@
+export { createBlobTransport as createFileTransport } from "../api/blobTransport";

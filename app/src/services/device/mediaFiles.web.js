@@ -1,0 +1,64 @@
+// One account's photos and recordings, as Blobs in IndexedDB.
+import { createStore, del, delMany, get, keys, set } from "idb-keyval";
+import { toHex } from "../uploads/toHex";
+import { encodeJpegs } from "./photoEncoder";
+
+const store = createStore("media", "files");
+const objectUrls = new Map();
+
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+
+function forget(key) {
+  URL.revokeObjectURL(objectUrls.get(key));
+  objectUrls.delete(key);
+}
+
+export function openMediaFiles(folder) {
+  const keyOf = (name) => `${folder}/${name}`;
+  const blob = (name) => get(keyOf(name), store);
+
+  async function put(name, content) {
+    await set(keyOf(name), content, store);
+    forget(keyOf(name));
+  }
+
+  const allKeys = async () =>
+    (await keys(store)).filter((key) => key.startsWith(keyOf("")));
+
+  return {
+    blob,
+    keep: async (uri, name) => put(name, await (await fetch(uri)).blob()),
+    write: (name, bytes) => put(name, new Blob([bytes])),
+    read: async (name) => bytesOf(await blob(name)),
+    size: async (name) => (await blob(name))?.size ?? null,
+    list: async () =>
+      (await allKeys()).map((key) => key.slice(keyOf("").length)),
+
+    async uriOf(name) {
+      const key = keyOf(name);
+      const content = objectUrls.has(key) || (await blob(name));
+      if (!objectUrls.has(key))
+        objectUrls.set(key, URL.createObjectURL(content));
+      return objectUrls.get(key);
+    },
+
+    async remove(name) {
+      await del(keyOf(name), store);
+      forget(keyOf(name));
+    },
+
+    async removeAll() {
+      const all = await allKeys();
+      await delMany(all, store);
+      all.forEach(forget);
+    },
+
+    sha256: async (bytes) =>
+      toHex(await crypto.subtle.digest("SHA-256", bytes)),
+
+    async toJpegs(name, sizes) {
+      const jpegs = await encodeJpegs(await blob(name), sizes);
+      return jpegs && Promise.all(jpegs.map(bytesOf));
+    },
+  };
+}
