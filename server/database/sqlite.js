@@ -50,15 +50,11 @@ export function connectSqlite(dataDir) {
       });
     },
 
-    upsert(table, columns, rows, transaction) {
-      const values = columns.map((_, index) => `value ->> ${index}`);
-      return sequelize.query(
-        `REPLACE INTO ${table} (${columns}) SELECT ${values} FROM json_each($rows)`,
-        {
-          bind: { rows: JSON.stringify(rows) },
-          type: QueryTypes.BULKUPDATE,
-          transaction,
-        },
+    async upsert(table, columns, rows, { connection }) {
+      const values = columns.map(() => "?");
+      connection.runForEach(
+        `REPLACE INTO ${table} (${columns}) VALUES (${values})`,
+        rows,
       );
     },
 

@@ -1,11 +1,15 @@
 // Lets Sequelize use the prebuilt libsql where it expects the deprecated sqlite3 package.
 import Libsql from "libsql";
 
+// Ids are random, so each batch touches index pages all over. A 32 MB cache keeps them at hand, and
+// a 32 MB log copies a page back once for several batches.
 const PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -32000;
+  PRAGMA wal_autocheckpoint = 8000;
 `;
 
 const withoutSigils = (parameters) =>
@@ -17,15 +21,19 @@ function openConnection(file) {
   const native = new Libsql(file);
   native.exec(PRAGMAS);
   const statements = new Map();
+  function prepared(sql) {
+    if (!statements.has(sql)) statements.set(sql, native.prepare(sql));
+    return statements.get(sql);
+  }
   return {
     native,
+    prepared,
     // Statements with parameters are a fixed set; the others have their values written in.
     execute(method, sql, parameters) {
       const values = withoutSigils(parameters);
-      if (Object.keys(values).length === 0)
-        return native.prepare(sql)[method]();
-      if (!statements.has(sql)) statements.set(sql, native.prepare(sql));
-      return statements.get(sql)[method](values);
+      return Object.keys(values).length > 0
+        ? prepared(sql)[method](values)
+        : native.prepare(sql)[method]();
     },
   };
 }
@@ -56,6 +64,12 @@ export function createSqliteDriver(file) {
 
     run(sql, ...rest) {
       this.#execute("run", sql, rest);
+    }
+
+    /** Our own addition: one statement for many rows, without Sequelize's cost for each. */
+    runForEach(sql, rows) {
+      const statement = this.connection.prepared(sql);
+      for (const row of rows) statement.run(row);
     }
 
     #execute(method, sql, rest) {

@@ -49,11 +49,9 @@ export async function readOwned(db, { userId, rule, ownerIds }, transaction) {
 /** Writes `{ entity, record, syncedAt }` entries. */
 export function writeRecords(db, userId, entries, transaction) {
   const rows = entries.map(({ entity, record, syncedAt }) => {
-    const body = JSON.stringify({
-      entity,
-      ...record,
-      syncedAt: toIso(syncedAt),
-    });
+    const sent = Object.assign({ entity }, record);
+    sent.syncedAt = toIso(syncedAt);
+    const body = JSON.stringify(sent);
     return [
       userId,
       entity,

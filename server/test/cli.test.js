@@ -94,7 +94,7 @@ test("a database that a newer release has written is left alone", async (t) => {
   const server = await ownServer(t);
   await server.stop();
   await withDatabase(server, (db) =>
-    db.upsert("migrations", ["name"], [["999-future"]]),
+    db.sequelize.query("INSERT INTO migrations VALUES ('999-future')"),
   );
   await assert.rejects(server.start(), /newer release/);
 });

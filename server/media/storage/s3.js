@@ -3,6 +3,9 @@ import { NoSuchKey, paginateListObjectsV2, S3 } from "@aws-sdk/client-s3";
 import pLimit from "p-limit";
 import { MINUTE, SECOND } from "../../time.js";
 
+// The SDK is pinned to a release that runs on Node 20, so its notice about later ones is noise.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED ??= "true";
+
 export async function openS3Storage(settings) {
   const { bucket: Bucket, endpoint, region, prefix } = settings;
   const { accessKeyId, secretAccessKey } = settings;
