@@ -1,4 +1,5 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { selectByParent, selectRecord } from "./records";
 import { selectInDemo } from "./session";
 
 const slice = createSlice({
@@ -47,8 +48,14 @@ export const selectUploads = createSelector(
   (byId) => Object.values(byId),
 );
 
-/** An item's queue row, or undefined when this device has nothing to upload for it. */
-export const selectUpload = (state, mediaId) => state.uploads.byId[mediaId];
+const UPLOADED = { uploadState: "uploaded" };
+
+/**
+ * An item's queue row, or undefined when this device has nothing to upload for it. A confirmed item
+ * reads "uploaded" at least until its record has a `remoteKey`.
+ */
+export const selectUpload = ({ uploads }, mediaId) =>
+  uploads.byId[mediaId] ?? (uploads.confirmed[mediaId] ? UPLOADED : undefined);
 
 export const selectPendingUploadCount = (state) =>
   selectInDemo(state) ? 0 : selectUploads(state).length;
@@ -59,12 +66,28 @@ export const selectHasFailedUploads = (state) =>
 export const selectUploadProgress = (state, mediaId) =>
   state.uploads.progress[mediaId] ?? 0;
 
+const selectPropertyIdByViewing = createSelector(
+  (state) => selectByParent(state, "Viewing"),
+  (byProperty) =>
+    new Map(
+      Object.values(byProperty)
+        .flatMap(Object.values)
+        .map(({ id, propertyId }) => [id, propertyId]),
+    ),
+);
+
+export const selectUploadProperty = (state, { viewingId }) =>
+  selectRecord(
+    state,
+    "Property",
+    selectPropertyIdByViewing(state).get(viewingId),
+  );
+
 export const selectUploadsPaused = (state) => state.uploads.paused;
 
 /** A queue state, "local" in the demo, or "elsewhere" while another device has yet to upload it. */
 export function selectUploadState(state, { id, remoteKey }) {
   const { uploadState } = selectUpload(state, id) ?? {};
   if (selectInDemo(state)) return uploadState === "failed" ? "failed" : "local";
-  if (uploadState) return uploadState;
-  return remoteKey || state.uploads.confirmed[id] ? "uploaded" : "elsewhere";
+  return uploadState ?? (remoteKey ? "uploaded" : "elsewhere");
 }

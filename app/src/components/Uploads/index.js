@@ -1,1 +1,9 @@
-export const screens = {};
+import { Uploads } from "./Uploads";
+
+export const screens = {
+  Uploads: {
+    screen: Uploads,
+    linking: "uploads",
+    options: { title: "Uploads" },
+  },
+};

@@ -27,6 +27,8 @@ export const MIGRATIONS = [
     id TEXT NOT NULL PRIMARY KEY,
     viewingId TEXT NOT NULL,
     kind TEXT NOT NULL,
+    questionKey TEXT,
+    capturedAt TEXT NOT NULL,
     capturedUri TEXT NOT NULL,
     localUri TEXT NOT NULL,
     size INTEGER,

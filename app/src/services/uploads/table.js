@@ -5,10 +5,15 @@ const LIVE = `SELECT uploads.* FROM ${WITH_MEDIA} WHERE NOT deleted`;
 const AMONG = "IN (SELECT value FROM json_each(?))";
 
 /** A row for a capture, in the caller's transaction. One that is there already stays as it is. */
-export const insertRow = (sql, { id, viewingId, kind }, name) =>
+export const insertRow = (
+  sql,
+  { id, viewingId, kind, questionKey, capturedAt },
+  name,
+) =>
   sql.runAsync(
-    `INSERT OR IGNORE INTO uploads (id, viewingId, kind, capturedUri, localUri) VALUES (?, ?, ?, ?, ?)`,
-    [id, viewingId, kind, name, name],
+    `INSERT OR IGNORE INTO uploads (id, viewingId, kind, questionKey, capturedAt, capturedUri, localUri)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [id, viewingId, kind, questionKey, capturedAt, name, name],
   );
 
 export const selectRow = (sql, id) =>

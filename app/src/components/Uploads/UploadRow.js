@@ -1,0 +1,75 @@
+import { QUESTIONS } from "@acquisition-crm/core";
+import { memo } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { deleteMedia, retryUpload } from "../../actions/uploads";
+import { selectUploadProperty } from "../../reducers/uploads";
+import { Button } from "../Common/Button";
+import { useConfirm } from "../Common/ConfirmProvider";
+import { format } from "../Common/format";
+import { MediaThumbnail } from "../Common/MediaThumbnail";
+import { colors, layout, space, text } from "../Common/theme";
+import { UploadStatus } from "./UploadStatus";
+
+const NOUNS = { photo: "Photo", voice: "Voice note" };
+
+function WaysOut({ item }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+
+  async function remove() {
+    const agreed = await confirm({
+      title: `Delete this ${NOUNS[item.kind].toLowerCase()}?`,
+      message: "It has not been uploaded, so no other device has it.",
+      action: "Delete",
+      destructive: true,
+    });
+    if (agreed) dispatch(deleteMedia(item.id));
+  }
+
+  return (
+    <View style={styles.buttons}>
+      <Button label="Retry" onPress={() => dispatch(retryUpload(item.id))} />
+      <Button mode="text" destructive label="Delete" onPress={remove} />
+    </View>
+  );
+}
+
+export const UploadRow = memo(function UploadRow({ item }) {
+  const { kind, questionKey, capturedAt, uploadState, error } = item;
+  const title = useSelector(
+    (state) => selectUploadProperty(state, item)?.title,
+  );
+  const hasFailed = uploadState === "failed";
+  const facts = [QUESTIONS[questionKey], format.dateTime(capturedAt)];
+
+  return (
+    <View testID="upload" style={styles.row}>
+      <MediaThumbnail media={item} size={64} label={NOUNS[kind]} />
+      <View style={styles.lines}>
+        <Text numberOfLines={2} style={text.strong}>
+          {title ?? "Viewing"}
+        </Text>
+        <Text style={text.muted}>{facts.filter(Boolean).join(" · ")}</Text>
+        <UploadStatus item={item} />
+        {Boolean(error) && uploadState !== "uploading" && (
+          <Text style={hasFailed ? text.error : text.muted}>{error}</Text>
+        )}
+        {hasFailed && <WaysOut item={item} />}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    ...layout.hairlineBelow,
+    flexDirection: "row",
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    backgroundColor: colors.card,
+  },
+  lines: { flex: 1, gap: 2 },
+  buttons: { ...layout.row, flexWrap: "wrap", marginTop: space.s },
+});

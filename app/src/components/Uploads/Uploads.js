@@ -1,0 +1,108 @@
+import { StyleSheet, Text, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { retryFailedUploads, uploadNow } from "../../actions/uploads";
+import { selectInDemo } from "../../reducers/session";
+import { selectIsOnline } from "../../reducers/sync";
+import { selectUploads, selectUploadsPaused } from "../../reducers/uploads";
+import { Avatar } from "../Common/Avatar";
+import { Button } from "../Common/Button";
+import { EmptyState } from "../Common/EmptyState";
+import { RowList } from "../Common/RowList";
+import { colors, layout, space, text } from "../Common/theme";
+import { useBottomInset } from "../Common/useBottomInset";
+import { describeQueue } from "./describeQueue";
+import { UploadRow } from "./UploadRow";
+
+const renderRow = ({ item }) => <UploadRow item={item} />;
+
+function Headline({ icon, line, failure }) {
+  return (
+    <View style={styles.top}>
+      <View role="status" style={styles.headline}>
+        <Avatar icon={icon} size={40} />
+        <View style={layout.fill}>
+          <Text style={text.strong}>{line}</Text>
+          {Boolean(failure) && <Text style={text.error}>{failure}</Text>}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Actions({ items, paused }) {
+  const dispatch = useDispatch();
+  const inset = useBottomInset();
+
+  return (
+    <View style={[styles.bottom, { paddingBottom: inset }]}>
+      <View style={styles.actions}>
+        {items.some(({ uploadState }) => uploadState === "failed") && (
+          <Button
+            label="Retry all"
+            style={styles.action}
+            onPress={() => dispatch(retryFailedUploads())}
+          />
+        )}
+        {items.some(({ errorCode }) => errorCode !== "refused") && (
+          <Button
+            mode="contained"
+            label="Upload now"
+            disabled={paused}
+            style={styles.action}
+            onPress={() => dispatch(uploadNow())}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function Uploads() {
+  const items = useSelector(selectUploads);
+  const online = useSelector(selectIsOnline);
+  const paused = useSelector(selectUploadsPaused);
+  const inDemo = useSelector(selectInDemo);
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        icon={inDemo ? "cellphone" : "cloud-check-outline"}
+        title={inDemo ? "On this device only" : "Everything is uploaded"}
+        hint={
+          inDemo
+            ? "The demo keeps photos and voice notes here, and uploads nothing."
+            : "Photos and voice notes wait here until your server has confirmed them."
+        }
+      />
+    );
+  }
+  return (
+    <View style={layout.fill}>
+      <Headline {...describeQueue(items, { online, paused, inDemo })} />
+      {/* Focusable, so that a keyboard can scroll it. */}
+      <RowList tabIndex={0} data={items} renderItem={renderRow} />
+      {!inDemo && <Actions items={items} paused={paused} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    ...layout.hairlineBelow,
+    backgroundColor: colors.card,
+    marginBottom: space.s,
+  },
+  headline: { ...layout.readable, ...layout.row, padding: space.l },
+  bottom: {
+    backgroundColor: colors.card,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
+  actions: {
+    ...layout.readable,
+    ...layout.row,
+    flexWrap: "wrap",
+    padding: space.m,
+  },
+  action: { flexGrow: 1 },
+});
