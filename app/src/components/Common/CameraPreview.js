@@ -1,0 +1,39 @@
+import { Camera, CameraView } from "expo-camera";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+
+// The upload queue turns and re-encodes each photo, so Android need not do it before the next.
+const PICTURE = { quality: 0.9, skipProcessing: true };
+
+/**
+ * The back camera, which asks for its permission when it mounts. `onStatus` gets "ready",
+ * "denied" or "unavailable", and must not change. `ref.capture()` gives a cache file's URI.
+ */
+export function CameraPreview({ ref, light, onStatus }) {
+  const camera = useRef(null);
+  const [allowed, setAllowed] = useState(false);
+
+  useEffect(() => {
+    Camera.requestCameraPermissionsAsync().then(
+      ({ granted }) => (granted ? setAllowed(true) : onStatus("denied")),
+      () => onStatus("unavailable"),
+    );
+  }, [onStatus]);
+
+  useImperativeHandle(ref, () => ({
+    capture: async () => (await camera.current.takePictureAsync(PICTURE)).uri,
+  }));
+
+  if (!allowed) return null;
+  return (
+    <CameraView
+      ref={camera}
+      facing="back"
+      enableTorch={light}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={() => onStatus("ready")}
+      onMountError={() => onStatus("unavailable")}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

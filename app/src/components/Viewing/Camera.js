@@ -1,0 +1,139 @@
+import { QUESTION_KEYS, counted } from "@acquisition-crm/core";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
+import { useSelector } from "react-redux";
+import { selectMediaByQuestion, selectViewing } from "../../reducers/viewings";
+import { Button } from "../Common/Button";
+import { CameraPreview } from "../Common/CameraPreview";
+import { EmptyState } from "../Common/EmptyState";
+import { Gone } from "../Common/Gone";
+import { MediaThumbnail } from "../Common/MediaThumbnail";
+import { colors, layout, space } from "../Common/theme";
+import { useBottomInset } from "../Common/useBottomInset";
+import { useLoadedRecords } from "../Common/useLoadedRecords";
+import { CameraSwitches } from "./CameraSwitches";
+import { darkroom } from "./darkroom";
+import { RecordingTime } from "./RecordingTime";
+import { SettingsButton } from "./SettingsButton";
+import { useShutter } from "./useShutter";
+
+const PROBLEMS = {
+  denied: {
+    title: "Photos need the camera",
+    hint: "Allow it in the settings, or add photos with “Gallery”. The viewing goes on either way.",
+  },
+  unavailable: {
+    title: "The camera did not start",
+    hint: "Another app may be using it. You can also add photos with “Gallery”.",
+  },
+};
+
+function LatestShot({ viewingId, questionKey }) {
+  useLoadedRecords("Media", "viewingId", viewingId);
+  const photos = useSelector(
+    (state) => selectMediaByQuestion(state, viewingId)[questionKey].photo,
+  );
+
+  return (
+    <View style={styles.latest}>
+      {photos.length > 0 && (
+        <MediaThumbnail media={photos[0]} size={48} label="Latest photo" />
+      )}
+      <Text aria-live="polite" style={[darkroom.words, styles.count]}>
+        {counted(photos.length, "photo")}
+      </Text>
+    </View>
+  );
+}
+
+function Viewfinder({ place }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const inset = useBottomInset();
+  const camera = useRef(null);
+  const shoot = useShutter(camera, place);
+  const [status, setStatus] = useState("starting");
+  const [light, setLight] = useState(false);
+  const done = { label: "Done", onPress: () => navigation.goBack() };
+
+  if (PROBLEMS[status]) {
+    return (
+      <EmptyState icon="camera-off-outline" {...PROBLEMS[status]}>
+        {status === "denied" && <SettingsButton mode="contained" />}
+        <Button label="Try again" onPress={() => setStatus("starting")} />
+        <Button mode="text" {...done} />
+      </EmptyState>
+    );
+  }
+  return (
+    <View style={[darkroom.screen, { paddingBottom: inset }]}>
+      <View style={styles.stage}>
+        <View style={styles.picture}>
+          {isFocused && (
+            <CameraPreview ref={camera} light={light} onStatus={setStatus} />
+          )}
+        </View>
+      </View>
+      <View style={styles.controls}>
+        <RecordingTime />
+        {Platform.OS !== "web" && (
+          <CameraSwitches light={light} onLight={setLight} />
+        )}
+        <View style={layout.row}>
+          <LatestShot {...place} />
+          <Pressable
+            role="button"
+            aria-label="Capture"
+            disabled={status !== "ready"}
+            onPress={shoot}
+            style={styles.shutter}
+          >
+            {({ pressed }) => (
+              <View
+                style={[
+                  styles.release,
+                  (pressed || status !== "ready") && styles.dimmed,
+                ]}
+              />
+            )}
+          </Pressable>
+          <View style={styles.done}>
+            <Button mode="contained-tonal" {...done} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Stays open between shots. */
+export function Camera({ route: { params } }) {
+  const { viewingId, questionKey } = params;
+  const viewing = useSelector((state) => selectViewing(state, params));
+  return viewing && QUESTION_KEYS.includes(questionKey) ? (
+    <Viewfinder place={{ viewingId, questionKey }} />
+  ) : (
+    <Gone noun="viewing" />
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: "center", overflow: "hidden" },
+  // The sensor's own shape, since iOS crops each photo to the preview.
+  picture: { flex: 1, aspectRatio: 3 / 4, maxWidth: "100%" },
+  controls: { ...layout.readable, padding: space.l, gap: space.m },
+  latest: { flex: 1, alignItems: "flex-start", gap: space.xs },
+  count: { fontSize: 14 },
+  shutter: {
+    width: 76,
+    height: 76,
+    padding: space.xs,
+    borderRadius: 38,
+    borderWidth: 3,
+    borderColor: colors.onPlum,
+  },
+  release: { flex: 1, borderRadius: 31, backgroundColor: colors.onPlum },
+  dimmed: { opacity: 0.4 },
+  done: { flex: 1, alignItems: "flex-end" },
+});

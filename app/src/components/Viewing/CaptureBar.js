@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useDispatch, useSelector } from "react-redux";
+import { addFromGallery } from "../../actions/photos";
+import { startRecording, stopRecording } from "../../actions/voiceNotes";
+import { selectRecording } from "../../reducers/viewings";
+import { ActionRow } from "../Common/ActionRow";
+import { Callout } from "../Common/Callout";
+import { RecordingTime } from "./RecordingTime";
+import { SettingsButton } from "./SettingsButton";
+
+/** "Take photo", "Gallery" and "Record", at thumb height. They make room for the keyboard. */
+export function CaptureBar({ viewing, questionKey }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const isRecording = useSelector((state) => Boolean(selectRecording(state)));
+  const [micAllowed, setMicAllowed] = useState(true);
+  const { id: viewingId, propertyId } = viewing;
+  const place = { viewingId, questionKey };
+
+  const actions = [
+    {
+      label: "Take photo",
+      icon: "camera-outline",
+      onPress: () =>
+        navigation.navigate("ViewingCamera", { propertyId, ...place }),
+    },
+    {
+      label: "Gallery",
+      icon: "image-multiple-outline",
+      onPress: () => dispatch(addFromGallery(place)),
+    },
+    isRecording
+      ? {
+          label: "Stop",
+          icon: "stop-circle",
+          onPress: () => dispatch(stopRecording()),
+        }
+      : {
+          label: "Record",
+          icon: "microphone-outline",
+          onPress: () => dispatch(startRecording(place)).then(setMicAllowed),
+        },
+  ];
+
+  return (
+    <>
+      <RecordingTime />
+      {!isTyping && !micAllowed && (
+        <Callout
+          icon="microphone-off"
+          message="Voice notes need the microphone."
+        >
+          <SettingsButton />
+        </Callout>
+      )}
+      {!isTyping && <ActionRow actions={actions} />}
+    </>
+  );
+}

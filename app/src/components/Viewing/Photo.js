@@ -1,0 +1,135 @@
+import { QUESTIONS } from "@acquisition-crm/core";
+import { ImageGallery } from "@georstat/react-native-image-gallery";
+import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
+import { StyleSheet, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+import { selectRecord } from "../../reducers/records";
+import {
+  GENERAL_QUESTION,
+  selectMediaByQuestion,
+} from "../../reducers/viewings";
+import { Button } from "../Common/Button";
+import { Gone } from "../Common/Gone";
+import { IconButton } from "../Common/IconButton";
+import { MediaThumbnail } from "../Common/MediaThumbnail";
+import { colors, layout, space, text } from "../Common/theme";
+import { useLoadedRecords } from "../Common/useLoadedRecords";
+import { useMediaUri } from "../Common/useMediaUri";
+import { darkroom } from "./darkroom";
+import { useDeleteMedia } from "./useDeleteMedia";
+
+const THUMB_PITCH = 56;
+
+// Each page has its own buttons, so "Delete" can only ever mean the photo that is in view.
+function PhotoPage({ media, caption, onClose }) {
+  const { top } = useSafeAreaInsets();
+  const { uri, problem } = useMediaUri(media);
+  const askToDelete = useDeleteMedia();
+
+  return (
+    <View testID={caption} style={[styles.page, { paddingTop: top }]}>
+      <View style={layout.row}>
+        <IconButton
+          label="Close"
+          icon="close"
+          color={colors.onPlum}
+          onPress={onClose}
+        />
+        <Text style={[darkroom.words, text.centred, layout.fill]}>
+          {caption}
+        </Text>
+        <IconButton
+          label="Delete photo"
+          icon="trash-can-outline"
+          color={colors.onPlum}
+          onPress={() => askToDelete(media, onClose)}
+        />
+      </View>
+      {uri ? (
+        <Image
+          source={uri}
+          contentFit="contain"
+          cachePolicy="none"
+          accessibilityLabel={caption}
+          style={layout.fill}
+        />
+      ) : (
+        <Text style={[darkroom.words, styles.absent]}>
+          {problem ?? "Loading…"}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Gallery({ photos, question, opened, onClose }) {
+  const nameOf = (index) => `${question} photo ${index + 1}`;
+  const modal = ImageGallery({
+    isOpen: true,
+    close: onClose,
+    images: photos,
+    initialIndex: photos.indexOf(opened),
+    thumbSize: THUMB_PITCH,
+    renderCustomImage: (media, index) => (
+      <PhotoPage
+        media={media}
+        caption={`${nameOf(index)} of ${photos.length}`}
+        onClose={onClose}
+      />
+    ),
+    renderCustomThumb: (media, index) => (
+      <View style={styles.thumb}>
+        <MediaThumbnail
+          media={media}
+          size={THUMB_PITCH - space.s}
+          label={nameOf(index)}
+        />
+      </View>
+    ),
+  });
+  // Only its content: its Modal would swallow Android's Back and cover the confirmation.
+  return <View style={darkroom.screen}>{modal.props.children}</View>;
+}
+
+/** One question's photos at full size, in the order they were taken. */
+export function Photo({ route }) {
+  const navigation = useNavigation();
+  const { viewingId, mediaId } = route.params;
+  const loaded = useLoadedRecords("Media", "viewingId", viewingId);
+  const opened = useSelector((state) =>
+    selectRecord(state, "Media", mediaId, viewingId),
+  );
+  const questionKey = opened?.questionKey ?? GENERAL_QUESTION;
+  const photos = useSelector(
+    (state) => selectMediaByQuestion(state, viewingId)[questionKey].photo,
+  );
+  const close = () => navigation.goBack();
+
+  if (photos.includes(opened)) {
+    return (
+      <Gallery
+        photos={[...photos].reverse()}
+        question={QUESTIONS[questionKey]}
+        opened={opened}
+        onClose={close}
+      />
+    );
+  }
+  if (!loaded) return null;
+  return (
+    <View style={styles.gone}>
+      <Gone noun="photo" />
+      <Button label="Close" onPress={close} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The gallery lays its thumbnails over the page, one pitch above the edge.
+  page: { flex: 1, paddingBottom: THUMB_PITCH * 2 + space.s },
+  absent: { ...text.centred, margin: "auto", padding: space.xl },
+  thumb: { width: THUMB_PITCH, padding: space.xs },
+  gone: { ...layout.readable, flex: 1, padding: space.xxl },
+});

@@ -1,0 +1,76 @@
+import { judgePosition } from "@acquisition-crm/core";
+import { useDispatch } from "react-redux";
+import { adoptPosition, removePosition } from "../../actions/position";
+import { noticeShown } from "../../reducers/notice";
+import { Button } from "../Common/Button";
+import { useConfirm } from "../Common/ConfirmProvider";
+import { Section } from "../Common/Section";
+import { ValueRow } from "../Common/ValueRow";
+import { PositionLine, lengthOf } from "./PositionLine";
+
+function StoredPosition({ property, viewing, verdict }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const { lat, lng } = viewing;
+
+  async function adopt() {
+    if (await dispatch(adoptPosition(property, viewing)))
+      dispatch(noticeShown("The property’s map now shows this position."));
+  }
+
+  async function remove() {
+    const isAdopted = property.lat === lat && property.lng === lng;
+    const agreed = await confirm({
+      title: "Remove the position?",
+      message: `It leaves this viewing on all your devices, and cannot be taken again.${isAdopted ? " The property keeps it as its own." : ""}`,
+      action: "Remove",
+      destructive: true,
+    });
+    if (agreed) dispatch(removePosition(viewing.id));
+  }
+
+  return (
+    <>
+      <ValueRow
+        label="Coordinates"
+        value={`${lat.toFixed(5)}, ${lng.toFixed(5)}`}
+      />
+      {verdict.distance !== null && (
+        <ValueRow
+          label={
+            verdict.propertyIsExact
+              ? "From the property"
+              : "From its rough position"
+          }
+          value={lengthOf(verdict.distance)}
+        />
+      )}
+      {verdict.locatesProperty && (
+        <Button label="Use as the property's position" onPress={adopt} />
+      )}
+      <Button
+        mode="text"
+        destructive
+        label="Remove position"
+        onPress={remove}
+      />
+    </>
+  );
+}
+
+export function PositionSection({ property, viewing, locating }) {
+  const verdict = judgePosition(viewing, property);
+
+  return (
+    <Section title="Position">
+      <PositionLine property={property} viewing={viewing} locating={locating} />
+      {verdict && (
+        <StoredPosition
+          property={property}
+          viewing={viewing}
+          verdict={verdict}
+        />
+      )}
+    </Section>
+  );
+}

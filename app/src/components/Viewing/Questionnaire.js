@@ -1,0 +1,107 @@
+import { QUESTION_KEYS } from "@acquisition-crm/core";
+import { useNavigation } from "@react-navigation/native";
+import { useLayoutEffect, useRef, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { noteProgress } from "../../actions/viewingProgress";
+import { finishViewing } from "../../actions/viewings";
+import { GENERAL_QUESTION } from "../../reducers/viewings";
+import { Button } from "../Common/Button";
+import { Page } from "../Common/Page";
+import { layout, space } from "../Common/theme";
+import { CaptureBar } from "./CaptureBar";
+import { PositionLine } from "./PositionLine";
+import { SUMMARY } from "./questions";
+import { Step } from "./Step";
+import { StepDots } from "./StepDots";
+import { Summary } from "./Summary";
+import { useSoundWhileOpen } from "./useSoundWhileOpen";
+
+const PAGES = [...QUESTION_KEYS, SUMMARY];
+
+export function Questionnaire({ property, viewing, progress }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isDraft = viewing.status === "draft";
+  const [chosenStep, setChosenStep] = useState(null);
+  const finishing = useRef(false);
+  const step = chosenStep ?? (isDraft ? (progress.step ?? PAGES[0]) : SUMMARY);
+  const index = PAGES.indexOf(step);
+
+  useSoundWhileOpen();
+  useLayoutEffect(
+    () => navigation.setOptions({ title: property.title }),
+    [navigation, property.title],
+  );
+
+  function goTo(next) {
+    Keyboard.dismiss();
+    setChosenStep(next);
+    if (isDraft) dispatch(noteProgress(viewing.id, { step: next }));
+  }
+
+  const leave = () =>
+    navigation.popTo("Property", {
+      propertyId: property.id,
+      screen: "Viewings",
+    });
+
+  async function finish() {
+    if (finishing.current) return;
+    finishing.current = true;
+    if (await dispatch(finishViewing(viewing))) leave();
+    else finishing.current = false;
+  }
+
+  function mainAction() {
+    if (step !== SUMMARY)
+      return { label: "Next", onPress: () => goTo(PAGES[index + 1]) };
+    return isDraft
+      ? { label: "Finish", onPress: finish }
+      : { label: "Close", onPress: leave };
+  }
+
+  const position = { property, viewing, locating: progress.locating };
+  return (
+    <Page
+      // Each page starts at its top.
+      key={step}
+      header={<StepDots viewingId={viewing.id} step={step} onChoose={goTo} />}
+      footer={
+        <>
+          <CaptureBar
+            viewing={viewing}
+            questionKey={step === SUMMARY ? GENERAL_QUESTION : step}
+          />
+          <View style={styles.buttons}>
+            <Button
+              label="Back"
+              disabled={index === 0}
+              onPress={() => goTo(PAGES[index - 1])}
+              style={layout.fill}
+            />
+            <Button mode="contained" style={styles.main} {...mainAction()} />
+          </View>
+        </>
+      }
+    >
+      {step === SUMMARY ? (
+        <Summary {...position} onEdit={goTo} onDeleted={leave} />
+      ) : (
+        <>
+          {!chosenStep && progress.locating && <PositionLine {...position} />}
+          <Step
+            viewing={viewing}
+            questionKey={step}
+            onSummary={() => goTo(SUMMARY)}
+          />
+        </>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: space.s },
+  main: { flex: 2 },
+});

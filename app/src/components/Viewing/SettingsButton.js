@@ -1,0 +1,14 @@
+import { useDispatch } from "react-redux";
+import { openSettings } from "../../actions/settingsLink";
+import { Button } from "../Common/Button";
+
+export function SettingsButton({ mode = "text" }) {
+  const dispatch = useDispatch();
+  return (
+    <Button
+      mode={mode}
+      label="Open settings"
+      onPress={() => dispatch(openSettings())}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  QUESTIONS,
+  QUESTION_KEYS,
+  describeViewing,
+} from "@acquisition-crm/core";
+import { StyleSheet, Text, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { deleteViewing } from "../../actions/viewings";
+import { selectById } from "../../reducers/records";
+import { selectInDemo } from "../../reducers/session";
+import { selectUploadState } from "../../reducers/uploads";
+import { selectAnswers, selectMediaByQuestion } from "../../reducers/viewings";
+import { Avatar } from "../Common/Avatar";
+import { Button } from "../Common/Button";
+import { useConfirm } from "../Common/ConfirmProvider";
+import { format } from "../Common/format";
+import { ListRow } from "../Common/ListRow";
+import { Section } from "../Common/Section";
+import { layout, space, text } from "../Common/theme";
+import { ValueRow } from "../Common/ValueRow";
+import { Attachments, hasAttachments } from "./Attachments";
+import { PositionSection } from "./PositionSection";
+import { GUIDE } from "./questions";
+
+function UploadsRow({ media }) {
+  const status = useSelector((state) => {
+    if (selectInDemo(state)) return "Kept on this device";
+    const { length } = media.filter(
+      (each) => selectUploadState(state, each) !== "uploaded",
+    );
+    return length > 0 ? `${length} pending` : "All uploaded";
+  });
+  return <ValueRow label="Uploads" value={status} />;
+}
+
+function AnswerRows({ viewing, answers, onEdit }) {
+  const media = useSelector((state) =>
+    selectMediaByQuestion(state, viewing.id),
+  );
+
+  return QUESTION_KEYS.map((key) => {
+    const { rating, comment } = answers[key] ?? {};
+    return (
+      <View key={key}>
+        <ListRow
+          title={QUESTIONS[key]}
+          detail={comment}
+          leading={<Avatar icon={GUIDE[key].icon} size={40} />}
+          trailing={
+            <Text style={rating ? text.figure : text.muted}>
+              {rating ? `${rating} of 5` : "Not rated"}
+            </Text>
+          }
+          onPress={() => onEdit(key)}
+        />
+        {hasAttachments(media[key]) && (
+          <View style={styles.attachments}>
+            <Attachments
+              viewing={viewing}
+              questionKey={key}
+              media={media[key]}
+            />
+          </View>
+        )}
+      </View>
+    );
+  });
+}
+
+export function Summary({ property, viewing, locating, onEdit, onDeleted }) {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const answers = useSelector((state) => selectAnswers(state, viewing.id));
+  const media = Object.values(
+    useSelector((state) => selectById(state, "Media", viewing.id)),
+  );
+
+  async function remove() {
+    const agreed = await confirm({
+      title: "Delete this viewing?",
+      message:
+        "Its answers, photos and voice notes are deleted on all your devices.",
+      action: "Delete",
+      destructive: true,
+    });
+    if (agreed && (await dispatch(deleteViewing(viewing.id)))) onDeleted();
+  }
+
+  return (
+    <>
+      <Section title="Summary">
+        <Text style={text.body}>
+          {describeViewing(Object.values(answers), media)}
+        </Text>
+        <ValueRow label="Started" value={format.dateTime(viewing.startedAt)} />
+        {viewing.finishedAt && (
+          <ValueRow
+            label="Finished"
+            value={format.dateTime(viewing.finishedAt)}
+          />
+        )}
+        {media.length > 0 && <UploadsRow media={media} />}
+      </Section>
+      <Section flush>
+        <AnswerRows viewing={viewing} answers={answers} onEdit={onEdit} />
+      </Section>
+      <PositionSection
+        property={property}
+        viewing={viewing}
+        locating={locating}
+      />
+      <Button mode="text" destructive label="Delete viewing" onPress={remove} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  attachments: { ...layout.hairlineBelow, padding: space.l, gap: space.m },
+});

@@ -1,0 +1,102 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef } from "react";
+import { SectionList, StyleSheet, Text, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { startViewing } from "../../actions/viewings";
+import { selectViewings } from "../../reducers/viewings";
+import { Avatar } from "../Common/Avatar";
+import { Button } from "../Common/Button";
+import { EmptyState } from "../Common/EmptyState";
+import { format } from "../Common/format";
+import { Icon } from "../Common/Icon";
+import { ListHeading } from "../Common/ListHeading";
+import { ListRow } from "../Common/ListRow";
+import { RowList } from "../Common/RowList";
+import { colors, layout, space, text } from "../Common/theme";
+import { usePropertyId } from "../Common/useDeal";
+import { POSITION_REASON } from "./questions";
+
+const GROUPS = [
+  {
+    status: "draft",
+    title: "Drafts",
+    action: "Resume viewing",
+    icon: "clipboard-edit-outline",
+  },
+  {
+    status: "done",
+    title: "Finished",
+    action: "Finished viewing",
+    icon: "clipboard-check-outline",
+  },
+];
+
+export function Viewings() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const propertyId = usePropertyId();
+  const viewings = useSelector((state) => selectViewings(state, propertyId));
+  const starting = useRef(false);
+
+  const open = (viewingId) =>
+    navigation.navigate("Viewing", { propertyId, viewingId });
+
+  async function start() {
+    // The second tap of a double tap comes during the write, or while the viewing slides in.
+    if (starting.current || !navigation.isFocused()) return;
+    starting.current = true;
+    const viewingId = await dispatch(startViewing(propertyId));
+    if (viewingId) open(viewingId);
+    starting.current = false;
+  }
+
+  const sections = GROUPS.map((group) => ({
+    ...group,
+    key: group.status,
+    data: viewings.filter(({ status }) => status === group.status),
+  })).filter(({ data }) => data.length > 0);
+
+  return (
+    <View style={layout.fill}>
+      <View style={styles.bar}>
+        <View style={styles.start}>
+          <Button
+            mode="contained"
+            icon="clipboard-plus-outline"
+            label="Start viewing"
+            onPress={start}
+          />
+          <Text style={[text.muted, text.centred]}>{POSITION_REASON}</Text>
+        </View>
+      </View>
+      <RowList
+        as={SectionList}
+        sections={sections}
+        renderSectionHeader={({ section }) => (
+          <ListHeading title={section.title} />
+        )}
+        renderItem={({ item, section }) => (
+          <ListRow
+            title={format.dateTime(item.startedAt)}
+            detail={section.action}
+            leading={<Avatar icon={section.icon} />}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => open(item.id)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="clipboard-text-outline"
+            title="No viewings yet"
+            hint="Eight questions, with photos and voice notes. It all works without reception."
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { ...layout.hairlineBelow, backgroundColor: colors.card },
+  start: { ...layout.readable, padding: space.l, gap: space.s },
+});

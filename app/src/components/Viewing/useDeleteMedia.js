@@ -1,0 +1,23 @@
+import { useDispatch } from "react-redux";
+import { deleteMedia } from "../../actions/uploads";
+import { useConfirm } from "../Common/ConfirmProvider";
+
+const NOUNS = { photo: "photo", voice: "voice note" };
+
+/** Gives a function that asks, and then deletes a photo or voice note. `before` runs in between. */
+export function useDeleteMedia() {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+
+  return async ({ id, kind }, before) => {
+    const agreed = await confirm({
+      title: `Delete this ${NOUNS[kind]}?`,
+      message: "It leaves this viewing on all your devices.",
+      action: "Delete",
+      destructive: true,
+    });
+    if (!agreed) return;
+    before();
+    await dispatch(deleteMedia(id));
+  };
+}

@@ -1,0 +1,18 @@
+// expo-image-picker never answers here once a chosen file is no picture.
+export const pickPhotos = () =>
+  new Promise((resolve) => {
+    const input = Object.assign(document.createElement("input"), {
+      type: "file",
+      accept: "image/*",
+      multiple: true,
+      hidden: true,
+    });
+    input.onchange = input.oncancel = () => {
+      resolve([...input.files].map((file) => URL.createObjectURL(file)));
+      input.remove();
+    };
+    document.body.append(input);
+    input.click();
+  });
+
+export const photosPickedMeanwhile = async () => [];

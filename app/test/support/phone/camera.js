@@ -1,0 +1,52 @@
+// expo-camera. Like iOS, it refuses a shot while it takes another.
+import { createElement, useEffect, useImperativeHandle } from "react";
+import { putInCache } from "./disk";
+
+/** Tests set `granted` and `expose`, which gives a shot's bytes; `shots` holds those so far. */
+export const camera = {};
+
+/** A small JPEG, different for each `number`. */
+export const somePhoto = (number = 0) =>
+  require("sharp")({
+    create: {
+      width: 64 + number,
+      height: 48,
+      channels: 3,
+      background: "tan",
+    },
+  })
+    .jpeg()
+    .toBuffer();
+
+let exposing;
+
+beforeEach(() => {
+  exposing = false;
+  Object.assign(camera, {
+    granted: true,
+    shots: [],
+    expose: () => somePhoto(camera.shots.length),
+  });
+});
+
+export const Camera = {
+  requestCameraPermissionsAsync: async () => ({ granted: camera.granted }),
+};
+
+async function takePictureAsync() {
+  if (exposing) throw new Error("Camera is not ready yet");
+  exposing = true;
+  try {
+    const bytes = await camera.expose();
+    camera.shots.push(bytes);
+    return { uri: putInCache(bytes) };
+  } finally {
+    exposing = false;
+  }
+}
+
+export function CameraView({ ref, onCameraReady, enableTorch }) {
+  useImperativeHandle(ref, () => ({ takePictureAsync }));
+  useEffect(() => void onCameraReady(), [onCameraReady]);
+  return createElement("CameraView", { testID: "camera", enableTorch });
+}
