@@ -84,7 +84,7 @@ function positionWins(device, merged) {
 
 /**
  * Merges a device's copy into the server's. A tie goes to the server.
- * Returns the server's object itself when the device changes nothing.
+ * Returns the server's object itself when there is nothing to store.
  */
 export function mergeRecords(entity, server, device) {
   let merged = server;
@@ -106,6 +106,9 @@ export function mergeRecords(entity, server, device) {
   // Last, because it is judged against the merged address.
   if (device.changedAt.position && positionWins(device, merged))
     take("position");
+  // A later position was overruled. Its device may have pulled the kept one before replacing it,
+  // so the record must count as changed, or that device would never get it again.
+  else if (isNewer(device, merged, "position")) merged = { ...merged };
 
   if (merged !== server) merged.updatedAt = newest(merged.changedAt);
   return merged;

@@ -89,6 +89,14 @@ test("geocoding never replaces a position taken on site", () => {
   assert.equal(merge(geocoded, onSite).lat, 50);
 });
 
+test("a record that overrules a later position counts as changed, so that it is sent again", () => {
+  const onSite = located(base, 50, "onSite", 2000);
+  const merged = merge(onSite, located(onSite, 51, "house", 3000));
+  assert.deepEqual(merged, onSite);
+  assert.notEqual(merged, onSite);
+  assert.equal(merge(onSite, located(base, 51, "house", 1500)), onSite);
+});
+
 test("the order in which edits arrive does not matter, and a repeat changes nothing", () => {
   const fields = fc.record(
     {
