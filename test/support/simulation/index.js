@@ -1,0 +1,160 @@
+// One history of three phones and two accounts, on the app's sync code and the real server.
+import assert from "node:assert/strict";
+import { newLogin, registerAccount } from "../device.js";
+import { startRestorableServer } from "../restorableServer.js";
+import { recordsOnDevice, recordsOnServer } from "../wholeRecords.js";
+import { createLedger } from "./ledger.js";
+import { createNetwork } from "./network.js";
+import { createPerson } from "./person.js";
+import { Mishap, createPhone } from "./phone.js";
+import { createRandom } from "./random.js";
+
+const STEPS = 120;
+const HOUR = 3_600_000;
+const CLOCK_ERRORS = [0, 5000, HOUR, 400 * 24 * HOUR].flatMap((ms) => [
+  ms,
+  -ms,
+]);
+
+const BETWEEN_RUNS = {
+  edit: 40,
+  sync: 36,
+  "wrong clock": 5,
+  "account switch": 3,
+  mishap: 7,
+  "tokens expire": 2,
+  "late delivery": 3,
+  backup: 2,
+  restore: 2,
+};
+const DURING_A_RUN = {
+  edit: 8,
+  "another phone syncs": 6,
+  "account switch": 1,
+  mishap: 3,
+  restore: 1,
+};
+
+function stepsOf(world) {
+  const { random, server } = world;
+  const decide = createPerson(random);
+  const backups = [];
+
+  const steps = {
+    async edit(phone) {
+      const workspace = await phone.workspace();
+      try {
+        const before = await recordsOnDevice(workspace);
+        const edits = decide(before);
+        await workspace.records.save(edits);
+        for (const edit of edits) {
+          const { ledger } = phone.account;
+          ledger.saved(
+            phone.name,
+            edit,
+            before.get(`${edit.entity}/${edit.id}`),
+          );
+        }
+      } catch (error) {
+        if (!(error instanceof Mishap)) throw error;
+      }
+    },
+    async sync(phone) {
+      if (phone.syncing) return;
+      phone.syncing = true;
+      const [workspace, { stepsTaken }] = [await phone.workspace(), world];
+      let completed = false;
+      const onSynced = () => (completed = true);
+      workspace.sync.events.on("synced", onSynced);
+      await workspace.sync.run();
+      workspace.sync.events.off("synced", onSynced);
+      phone.syncing = false;
+      // Checked at once, since a later edit or restore would cover a difference up.
+      if (completed && world.stepsTaken === stepsTaken)
+        await phone.assertEqualToServer();
+    },
+    "another phone syncs": () => steps.sync(random.pick(world.phones)),
+    "wrong clock": (phone) => (phone.clockError = random.pick(CLOCK_ERRORS)),
+    // Mostly to the first account, so that it has several phones at once.
+    "account switch": (phone) =>
+      phone.switchTo(world.accounts[random.pick([0, 0, 1])]),
+    mishap: (phone) =>
+      phone.expect(
+        random.pick(["kill", "kill", "full disk"]),
+        random.below(20),
+      ),
+    "tokens expire": () => (world.now += 2 * HOUR),
+    "late delivery": () => world.network.deliverLate(),
+    backup: async () => backups.push(await server.backUp()),
+    async restore() {
+      await server.restore(random.pick(backups));
+      world.restores += 1;
+    },
+  };
+  return steps;
+}
+
+async function healAndCheck({ network, phones, accounts }) {
+  network.healed = true;
+  for (const account of accounts) {
+    const devices = [];
+    for (const phone of phones) {
+      await phone.switchTo(account);
+      devices.push(await phone.workspace());
+    }
+    // Once for each to send what it has, and once to fetch what the others sent.
+    for (const { sync } of [...devices, ...devices]) await sync.run();
+
+    account.ledger.check(await recordsOnServer(devices[0]));
+    for (const phone of phones) await phone.assertEqualToServer();
+  }
+}
+
+async function liveThrough(world) {
+  const { random, server } = world;
+  const steps = stepsOf(world);
+  const faultsOfTheTest = [];
+
+  async function act(weights, phone) {
+    const step = random.weighted(weights);
+    world.now += random.pick([0, 1, 700]);
+    world.stepsTaken += 1;
+    world.note(step, phone.name);
+    await steps[step](phone);
+  }
+  // Sync would take an error in here for a failed request, and so hide it.
+  world.network = createNetwork(world, (phone) =>
+    act(DURING_A_RUN, phone).catch((error) => faultsOfTheTest.push(error)),
+  );
+
+  for (const { login } of world.accounts)
+    await registerAccount(server.transport, login);
+  await steps.backup();
+  for (const phone of world.phones) await steps["account switch"](phone);
+
+  for (let step = 0; step < STEPS; step += 1) {
+    await act(BETWEEN_RUNS, random.pick(world.phones));
+    assert.ifError(faultsOfTheTest[0]);
+  }
+  await healAndCheck(world);
+}
+
+/** Rejects when a promise of sync is broken. `note(event, where)` hears all that happens. */
+export async function simulate(seed, note) {
+  const world = {
+    note,
+    random: createRandom(seed),
+    now: Date.parse("2027-01-06T09:00:00.000Z"),
+    stepsTaken: 0,
+    restores: 0,
+    accounts: [1, 2].map(() => ({ login: newLogin(), ledger: createLedger() })),
+  };
+  world.server = await startRestorableServer({ now: () => world.now });
+  world.phones = ["A", "B", "C"].map((name) => createPhone(name, world));
+  try {
+    await liveThrough(world);
+  } finally {
+    await Promise.all(world.phones.map((phone) => phone.discard()));
+    await world.server.close();
+  }
+}
