@@ -7,8 +7,8 @@ export const MAX_UPLOAD_ATTEMPTS = 10;
 
 /** An upload's count, state and schedule after one more attempt has failed at `now` (ms). */
 export function afterFailedAttempt({ attempts: earlier }, now) {
-  const attempts = earlier + 1;
-  if (attempts >= MAX_UPLOAD_ATTEMPTS)
+  const attempts = Math.min(earlier + 1, MAX_UPLOAD_ATTEMPTS);
+  if (attempts === MAX_UPLOAD_ATTEMPTS)
     return { attempts, uploadState: "failed", nextAttemptAt: null };
   const wait = WAITS_MS[earlier] ?? LONGEST_UPLOAD_WAIT_MS;
   return { attempts, uploadState: "queued", nextAttemptAt: now + wait };

@@ -63,5 +63,5 @@ export async function openDevice({
     fileTransport,
     ...parts,
   });
-  return { ...workspace, credentials, clock, files };
+  return { ...workspace, credentials, clock, files, fileTransport };
 }

@@ -27,12 +27,16 @@ export function openMediaFiles(folder) {
 
   return {
     blob,
-    keep: async (uri, name) => put(name, await (await fetch(uri)).blob()),
     write: (name, bytes) => put(name, new Blob([bytes])),
     read: async (name) => bytesOf(await blob(name)),
     size: async (name) => (await blob(name))?.size ?? null,
     list: async () =>
       (await allKeys()).map((key) => key.slice(keyOf("").length)),
+
+    async keep(uri, name) {
+      await put(name, await (await fetch(uri)).blob());
+      URL.revokeObjectURL(uri);
+    },
 
     async uriOf(name) {
       const key = keyOf(name);

@@ -6,26 +6,26 @@ import { THUMBNAIL } from "./prepare.js";
 const THUMBNAILS_AT_A_TIME = 3;
 
 export function createLibrary(parts) {
-  const { table, files, client, fileTransport, clock } = parts;
+  const { table, pending, files, client, fileTransport, clock } = parts;
   const closing = new AbortController();
-  const downloads = new Map();
+  const inTheMaking = new Map();
   const fetching = pLimit(THUMBNAILS_AT_A_TIME);
   const decoding = pLimit(1);
 
-  // A folder that is being wiped must get no new files.
-  const write = (name, bytes) =>
-    closing.signal.aborted ? undefined : files.write(name, bytes);
-
-  function download({ id }, name) {
-    const options = { fileTransport, clock, signal: closing.signal };
-    if (!downloads.has(id)) {
-      const saved = client
-        .download(id, options)
-        .then((bytes) => write(name, bytes))
-        .finally(() => downloads.delete(id));
-      downloads.set(id, saved);
+  /** Stores what `produce` gives. Screens that ask for the same file share the work. */
+  function make(name, produce) {
+    async function store() {
+      if (await files.size(name)) return;
+      const bytes = await produce();
+      // A folder that is being wiped must get no new files.
+      if (!closing.signal.aborted) await files.write(name, bytes);
     }
-    return downloads.get(id);
+    if (!inTheMaking.has(name))
+      inTheMaking.set(
+        name,
+        store().finally(() => inTheMaking.delete(name)),
+      );
+    return inTheMaking.get(name);
   }
 
   async function nameOfFile(media) {
@@ -41,15 +41,16 @@ export function createLibrary(parts) {
           : "Not uploaded yet from the device that took it.",
       );
     }
-    await download(media, downloaded);
+    const options = { fileTransport, clock, signal: closing.signal };
+    await make(downloaded, () => client.download(media.id, options));
     return downloaded;
   }
 
-  async function makeThumbnail(media) {
+  async function encodeThumbnail(media) {
     const source = await nameOfFile(media);
     const jpegs = await decoding(() => files.toJpegs(source, [THUMBNAIL]));
     if (!jpegs) throw new Error("This photo cannot be shown.");
-    await write(thumbnailName(media), jpegs[0]);
+    return jpegs[0];
   }
 
   return {
@@ -60,10 +61,12 @@ export function createLibrary(parts) {
     async thumbnailUri(media, signal) {
       const name = thumbnailName(media);
       if (await files.size(name)) return files.uriOf(name);
-      if (parts.pending.get(media.id)?.sha256 === null) return null;
+      if (pending.get(media.id)?.sha256 === null) return null;
 
       // What has scrolled out of sight before its turn is not downloaded.
-      await fetching(() => signal?.aborted || makeThumbnail(media));
+      await fetching(
+        () => signal?.aborted || make(name, () => encodeThumbnail(media)),
+      );
       return signal?.aborted ? null : files.uriOf(name);
     },
 

@@ -4,6 +4,8 @@ export const FRESH_START = {
   attempts: 0,
   encodings: 0,
   nextAttemptAt: null,
+  errorCode: null,
+  error: null,
 };
 
 /** The changes for an item that no further try can help. It keeps its file and waits for "Retry". */

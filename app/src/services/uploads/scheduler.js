@@ -25,11 +25,9 @@ export function createScheduler(parts) {
     item.uploadState === "queued" && msUntilAttempt(item, clock.now()) === 0;
 
   function mayStart(item) {
-    if (!isPrepared(item) || sending.has(item.id)) return false;
-    const extra =
-      item.errorCode === "refused" && !isDue(item)
-        ? undefined
-        : extras.get(item.id);
+    if (!isPrepared(item) || item.errorCode === "refused") return false;
+    if (sending.has(item.id)) return false;
+    const extra = extras.get(item.id);
     return online ? Boolean(extra) || isDue(item) : extra?.evenOffline;
   }
 
