@@ -23,11 +23,20 @@ export const totalArea = (units) => sum(units, (unit) => unit.area ?? 0);
 const digitsPadded = (label) =>
   label.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(12, "0"));
 
+// A keystroke in one rent sorts all units again, and leaves the other records as they are.
+const sortKeys = new WeakMap();
+
+function sortKeyOf(unit) {
+  if (!sortKeys.has(unit))
+    sortKeys.set(unit, digitsPadded(unit.label) + unit.id);
+  return sortKeys.get(unit);
+}
+
 /** "Flat 2" before "Flat 10". */
 export function inLabelOrder(units) {
   const compare = (a, b) => (a < b ? -1 : Number(a > b));
   return units
-    .map((unit) => ({ unit, key: digitsPadded(unit.label) + unit.id }))
+    .map((unit) => ({ unit, key: sortKeyOf(unit) }))
     .sort((a, b) => compare(a.key, b.key))
     .map(({ unit }) => unit);
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useReducer, useState } from "react";
 import { Keyboard } from "react-native";
-import { ChoicesContext, ControlsContext } from "./contexts";
+import { ChoicesContext, ControlsContext, TurnsContext } from "./contexts";
 import { createDrafts } from "./drafts";
 import { FiguresProvider } from "./FiguresProvider";
 import { FormulaDialog } from "./FormulaDialog";
@@ -13,12 +13,14 @@ export function Calculation() {
   const [whatIfPrice, setWhatIfPrice] = useState(null);
   const [rentsShown, setRentsShown] = useState(RENTS_FOLDED);
   const [explained, setExplained] = useState(null);
+  const [turns, countTurn] = useReducer((count) => count + 1, 0);
   const choices = useMemo(
     () => ({ whatIfPrice, rentsShown }),
     [whatIfPrice, rentsShown],
   );
   const [controls] = useState(() => ({
     drafts: createDrafts(),
+    countTurn,
     setWhatIfPrice,
     setRentsShown,
     explain(figure) {
@@ -42,7 +44,9 @@ export function Calculation() {
   return (
     <ControlsContext value={controls}>
       <ChoicesContext value={choices}>
-        <ScenarioPager />
+        <TurnsContext value={turns}>
+          <ScenarioPager />
+        </TurnsContext>
         {explained && (
           <FiguresProvider scenario={explained.scenario} inView>
             <FormulaDialog

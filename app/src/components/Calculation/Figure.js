@@ -2,23 +2,24 @@ import { memo } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Icon } from "../Common/Icon";
 import { colors, layout, space, text } from "../Common/theme";
+import { Amount } from "./Amount";
 import { useControls, useFigures, useScenario } from "./contexts";
 import { FIGURES } from "./figures";
 
-const MARK = (
-  <Icon name="information-outline" size={16} color={colors.outline} />
-);
-
-const Label = memo(function Label({ label, caption }) {
+function Value({ name }) {
+  const { figures, currency } = useFigures();
+  const { show, asks } = FIGURES[name];
+  const value = figures[name];
+  const request = value === null && asks?.(figures);
   return (
-    <View style={layout.fill}>
-      <Text style={styles.label}>{label}</Text>
-      {caption && <Text style={text.small}>{caption}</Text>}
-    </View>
+    <Amount style={request ? styles.request : text.figure} negative={value < 0}>
+      {request || show(value, currency)}
+    </Amount>
   );
-});
+}
 
-const Row = memo(function Row({ name, shown, negative, prompt, bare }) {
+/** A result, which shows its formula when tapped. Only its value renders when the figures change. */
+export const Figure = memo(function Figure({ name, bare }) {
   const { explain } = useControls();
   const scenario = useScenario();
   const { label, caption } = FIGURES[name];
@@ -26,7 +27,6 @@ const Row = memo(function Row({ name, shown, negative, prompt, bare }) {
   return (
     <Pressable
       role="button"
-      aria-label={`${label}: ${shown}`}
       accessibilityHint="Shows the formula"
       onPress={() => explain({ name, scenario })}
       style={({ pressed }) => [
@@ -35,48 +35,27 @@ const Row = memo(function Row({ name, shown, negative, prompt, bare }) {
         pressed && layout.pressed,
       ]}
     >
-      <Label label={label} caption={caption} />
-      <Text
-        style={[
-          text.figure,
-          negative && text.negative,
-          prompt && styles.prompt,
-        ]}
-      >
-        {shown}
-      </Text>
-      {MARK}
+      <View style={layout.fill}>
+        <Text style={styles.label}>{label}</Text>
+        {caption && <Text style={text.small}>{caption}</Text>}
+      </View>
+      <Value name={name} />
+      <Icon name="information-outline" size={16} color={colors.outline} />
     </Pressable>
   );
 });
-
-/** A result, which shows its formula when tapped. `missing` stands in while it is unknown. */
-export function Figure({ name, missing, bare }) {
-  const { figures, currency } = useFigures();
-  const value = figures[name];
-  const prompt = value === null && missing;
-  return (
-    <Row
-      name={name}
-      shown={prompt || FIGURES[name].show(value, currency)}
-      negative={value < 0}
-      prompt={Boolean(prompt)}
-      bare={bare}
-    />
-  );
-}
 
 const styles = StyleSheet.create({
   row: {
     ...layout.row,
     gap: space.s,
     minHeight: 44,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
   },
   ruled: {
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },
   label: { ...text.body, color: colors.muted },
-  prompt: { color: colors.caution },
+  request: { ...text.figure, color: colors.caution },
 });

@@ -4,14 +4,20 @@ import {
   currencyOf,
   keyFigureChanges,
   payoff,
+  rentSplit,
 } from "@acquisition-crm/core";
 import { useContext, useMemo } from "react";
 import { useDeal } from "../Common/useDeal";
-import { ChoicesContext, FiguresContext, ScenarioContext } from "./contexts";
+import {
+  ChoicesContext,
+  FiguresContext,
+  ScenarioContext,
+  TurnsContext,
+} from "./contexts";
 import { useSettled } from "./useSettled";
 
-// Shorter than a thumb's way from the keypad to a swipe.
-const OUT_OF_VIEW_MS = 120;
+// Longer than the gap between two keystrokes.
+const OUT_OF_VIEW_MS = 500;
 
 function describe({ deal, choices }, scenario) {
   const { whatIfPrice, rentsShown } = choices;
@@ -27,7 +33,12 @@ function describe({ deal, choices }, scenario) {
     isWhatIf,
     rentsShown,
     currency: currencyOf(deal.property.country),
-    figures: { ...figures, payoffMonths: months, debtByYear },
+    figures: {
+      ...figures,
+      payoffMonths: months,
+      debtByYear,
+      split: rentSplit(figures),
+    },
     changes:
       scenario === "target"
         ? keyFigureChanges(calculate(tried, "current"), figures)
@@ -37,13 +48,13 @@ function describe({ deal, choices }, scenario) {
 
 /**
  * Calculates one scenario for the parts below it, of which only those that read the figures
- * render again. A page that is out of view catches up when typing pauses.
+ * render again. A page that is out of view catches up when typing pauses or a turn starts.
  */
 export function FiguresProvider({ scenario, inView, children }) {
   const deal = useDeal();
   const choices = useContext(ChoicesContext);
   const latest = useMemo(() => ({ deal, choices }), [deal, choices]);
-  const settled = useSettled(latest, OUT_OF_VIEW_MS);
+  const settled = useSettled(latest, OUT_OF_VIEW_MS, useContext(TurnsContext));
   const source = inView ? latest : settled;
   const described = useMemo(
     () => describe(source, scenario),

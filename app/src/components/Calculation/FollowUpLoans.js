@@ -10,20 +10,6 @@ import { useCardWidth } from "./useCardWidth";
 
 const RATE_WIDTH = 60;
 
-const Cell = memo(function Cell({ width, negative, children }) {
-  return (
-    <View style={{ width }}>
-      <FittedText
-        size={15}
-        width={width}
-        style={[styles.cell, negative && text.negative]}
-      >
-        {children}
-      </FittedText>
-    </View>
-  );
-});
-
 const Loan = memo(function Loan({
   interestPct,
   debtService,
@@ -46,10 +32,17 @@ const Loan = memo(function Loan({
       <FittedText size={15} width={RATE_WIDTH} style={styles.rate}>
         {rate}
       </FittedText>
-      <Cell width={width}>{payment}</Cell>
-      <Cell width={width} negative={cashFlow < 0}>
+      <FittedText size={15} width={width} style={styles.cell}>
+        {payment}
+      </FittedText>
+      <FittedText
+        size={15}
+        width={width}
+        style={styles.cell}
+        negative={cashFlow < 0}
+      >
         {flow}
-      </Cell>
+      </FittedText>
     </View>
   );
 });
@@ -104,5 +97,5 @@ const styles = StyleSheet.create({
   firstColumn: { ...text.small, width: RATE_WIDTH },
   column: { ...text.small, textAlign: "right" },
   rate: { ...text.figure, width: RATE_WIDTH },
-  cell: { ...text.figure, fontWeight: "400", textAlign: "right" },
+  cell: { ...text.figure, flex: 1, fontWeight: "400", textAlign: "right" },
 });

@@ -63,9 +63,9 @@ export const PriceSlider = memo(function PriceSlider({
           minimumTrackTintColor="transparent"
           maximumTrackTintColor={colors.onPlumMuted}
           containerStyle={styles.slider}
-          onSlidingStart={() => setSliding(true)}
+          onSlidingStart={() => setSliding?.(true)}
           onValueChange={([amount]) => onChange(nearestOffer(amount, price))}
-          onSlidingComplete={() => setSliding(false)}
+          onSlidingComplete={() => setSliding?.(false)}
         />
       </View>
       <IconButton label="Raise the price" icon="plus" onPress={() => step(1)} />

@@ -1,9 +1,9 @@
-import { rentSplit } from "@acquisition-crm/core";
 import { memo, useMemo } from "react";
 import { StyleSheet, Text, View, useWindowDimensions } from "react-native";
 import { FittedText } from "../Common/FittedText";
 import { format } from "../Common/format";
 import { colors, layout, space, text } from "../Common/theme";
+import { Amount } from "./Amount";
 import { useFigures } from "./contexts";
 import { CHART_COLOURS, Swatch } from "./Swatch";
 import { useCardWidth } from "./useCardWidth";
@@ -14,7 +14,7 @@ const SIZE = 136;
 const HOLE = 46;
 const RING = 62;
 const LEGEND_WIDTH = 168;
-const REDRAW_MS = 40;
+const REDRAW_MS = 20;
 
 const COSTS = [
   { name: "interest", label: "Interest", colour: CHART_COLOURS.strong },
@@ -24,7 +24,7 @@ const COSTS = [
 ];
 
 /** The costs and what is left. Where they exceed the rent, a red arc spans the uncovered part. */
-function ringsOf(split, rent) {
+function ringsOf({ split, monthlyRent }) {
   const parts = [...COSTS, { name: "left", colour: colors.positive }]
     .map(({ name, colour }) => ({ y: split[name], colour }))
     .filter(({ y }) => y > 0);
@@ -32,93 +32,95 @@ function ringsOf(split, rent) {
   const rings = [{ inner: HOLE, outer: RING, slices }];
   if (split.shortfall === 0) return rings;
   const cover = [
-    { y: rent, colour: "transparent" },
+    { y: monthlyRent, colour: "transparent" },
     { y: split.shortfall, colour: colors.negative },
   ];
   return [...rings, { inner: RING + 2, outer: SIZE / 2, slices: cover }];
 }
 
-const Drawing = memo(function Drawing({ figures }) {
+function Drawing() {
   const charts = useCharts();
-  const drawn = useSettled(figures, REDRAW_MS);
-  const rings = useMemo(
-    () => ringsOf(rentSplit(drawn), drawn.monthlyRent),
-    [drawn],
-  );
+  const drawn = useSettled(useFigures().figures, REDRAW_MS);
+  const rings = useMemo(() => ringsOf(drawn), [drawn]);
   return charts ? (
     <charts.Rings size={SIZE} rings={rings} />
   ) : (
     <View style={styles.blank} />
   );
-});
+}
 
-const Line = memo(function Line({ label, colour, amount, total, negative }) {
+function CashFlow() {
+  const { figures, currency } = useFigures();
+  return (
+    <FittedText
+      size={18}
+      width={2 * HOLE - space.s}
+      style={text.price}
+      negative={figures.cashFlow < 0}
+    >
+      {format.wholeMoney(figures.cashFlow, currency)}
+    </FittedText>
+  );
+}
+
+function Share({ pick, style }) {
+  const { figures, currency } = useFigures();
+  const value = pick(figures);
+  return (
+    <Amount style={style} negative={value < 0}>
+      {format.money(value, currency)}
+    </Amount>
+  );
+}
+
+const Line = memo(function Line({ label, colour, pick, total }) {
   return (
     <View accessible style={styles.line}>
       {colour && <Swatch colour={colour} />}
       <Text
         numberOfLines={1}
-        style={[text.muted, layout.fill, total && styles.total]}
+        style={[total ? styles.total : text.muted, layout.fill]}
       >
         {label}
       </Text>
-      <Text
-        style={[
-          styles.amount,
-          total && styles.total,
-          negative && text.negative,
-        ]}
-      >
-        {amount}
-      </Text>
+      <Share pick={pick} style={total ? styles.total : styles.amount} />
     </View>
   );
 });
 
+const cashFlowOf = (figures) => figures.cashFlow;
+
+function Balance() {
+  return useFigures().figures.cashFlow < 0 ? (
+    <Line total label="Shortfall" colour={colors.negative} pick={cashFlowOf} />
+  ) : (
+    <Line total label="Left over" colour={colors.positive} pick={cashFlowOf} />
+  );
+}
+
 /** Where a month's rent goes, with the cash flow in the middle. */
 export function RentDonut() {
-  const { figures, currency } = useFigures();
   const { fontScale } = useWindowDimensions();
   const sideBySide =
     useCardWidth() >= SIZE + space.m + LEGEND_WIDTH * fontScale;
-  const split = rentSplit(figures);
-  const money = (value) => format.money(value, currency);
-  const short = split.shortfall > 0;
 
   return (
     <View style={[styles.chart, sideBySide && layout.row]}>
       <View aria-hidden testID="donut" style={styles.donut}>
-        <Drawing figures={figures} />
+        <Drawing />
         <View style={styles.hole}>
-          <FittedText
-            size={18}
-            width={2 * HOLE - space.s}
-            style={[text.price, short && text.negative]}
-          >
-            {format.wholeMoney(figures.cashFlow, currency)}
-          </FittedText>
+          <CashFlow />
           <Text allowFontScaling={false} style={text.small}>
             per month
           </Text>
         </View>
       </View>
       <View style={[styles.legend, sideBySide && layout.fill]}>
-        <Line total label="Rent" amount={money(figures.monthlyRent)} />
-        {COSTS.map(({ name, label, colour }) => (
-          <Line
-            key={name}
-            label={label}
-            colour={colour}
-            amount={money(split[name])}
-          />
+        <Line total label="Rent" pick={(figures) => figures.monthlyRent} />
+        {COSTS.map(({ name, ...line }) => (
+          <Line key={name} {...line} pick={({ split }) => split[name]} />
         ))}
-        <Line
-          total
-          label={short ? "Shortfall" : "Left over"}
-          colour={short ? colors.negative : colors.positive}
-          amount={money(figures.cashFlow)}
-          negative={short}
-        />
+        <Balance />
       </View>
     </View>
   );
@@ -147,5 +149,5 @@ const styles = StyleSheet.create({
   legend: { gap: space.xs },
   line: { ...layout.row, gap: 6, minHeight: 20 },
   amount: { ...text.muted, color: colors.text },
-  total: { fontWeight: "700", color: colors.text },
+  total: { ...text.muted, fontWeight: "700", color: colors.text },
 });

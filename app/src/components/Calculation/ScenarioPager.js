@@ -1,6 +1,6 @@
 import { SCENARIOS } from "@acquisition-crm/core";
 import { memo, useLayoutEffect, useState } from "react";
-import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { Platform, StyleSheet, View, useWindowDimensions } from "react-native";
 import { TabBar, TabView } from "react-native-tab-view";
 import { colors } from "../Common/theme";
 import { SlidingContext, useControls } from "./contexts";
@@ -15,13 +15,14 @@ const ROUTES = Object.entries(SCENARIOS).map(([key, title]) => ({
 
 /** Current and Target, side by side. A turn carries the scroll position and the focus along. */
 export const ScenarioPager = memo(function ScenarioPager() {
-  const { drafts } = useControls();
+  const { drafts, countTurn } = useControls();
   const { width } = useWindowDimensions();
   const [scroll] = useState(createSharedScroll);
   const [index, setIndex] = useState(0);
   const [arrivedIndex, setArrivedIndex] = useState(0);
   const [sliding, setSliding] = useState(false);
 
+  useLayoutEffect(() => scroll.follow(ROUTES[index].key), [scroll, index]);
   const focusIndex = FOCUS_WAITS_FOR_PAGE ? arrivedIndex : index;
   useLayoutEffect(
     () => drafts.putDown(ROUTES[focusIndex].key),
@@ -30,11 +31,12 @@ export const ScenarioPager = memo(function ScenarioPager() {
 
   function startTurn() {
     drafts.pickUp();
+    countTurn();
     scroll.align();
   }
 
   return (
-    <SlidingContext value={setSliding}>
+    <SlidingContext value={Platform.OS === "web" ? null : setSliding}>
       <TabView
         navigationState={{ index, routes: ROUTES }}
         initialLayout={{ width }}

@@ -2,7 +2,6 @@ import { memo } from "react";
 import { View } from "react-native";
 import { Section } from "../Common/Section";
 import { AllocationBar } from "./AllocationBar";
-import { useFigures } from "./contexts";
 import { DebtChart } from "./DebtChart";
 import { Figure } from "./Figure";
 import { FollowUpLoans } from "./FollowUpLoans";
@@ -58,7 +57,7 @@ export const Sections = memo(function Sections() {
           <Input field="valuationYear" />
           <Input field="totalLifeYears" />
         </View>
-        <Figure name="remainingLife" missing="enter year built" />
+        <Figure name="remainingLife" />
       </Section>
       <Section title="Allocation">
         <View>
@@ -68,21 +67,11 @@ export const Sections = memo(function Sections() {
         </View>
         <AllocationBar />
         <View>
-          <Figure name="landShare" missing="enter land value" />
+          <Figure name="landShare" />
           <Figure name="buildingShare" />
-          <Depreciation />
+          <Figure name="depreciation" />
         </View>
       </Section>
     </>
   );
 });
-
-function Depreciation() {
-  const { buildingShare } = useFigures().figures;
-  return (
-    <Figure
-      name="depreciation"
-      missing={buildingShare !== null && "enter year built"}
-    />
-  );
-}

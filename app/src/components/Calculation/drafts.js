@@ -1,3 +1,4 @@
+import EventEmitter from "eventemitter3";
 import { focusWithCaret, isKeyboardOpen } from "./keyboard";
 
 /**
@@ -8,7 +9,7 @@ import { focusWithCaret, isKeyboardOpen } from "./keyboard";
  */
 export function createDrafts() {
   const drafts = new Map();
-  const listeners = new Set();
+  const events = new EventEmitter();
   const inputs = new Map();
   let focused = null;
   let carried = null;
@@ -16,7 +17,7 @@ export function createDrafts() {
   function set(id, draft) {
     if (draft) drafts.set(id, draft);
     else if (!drafts.delete(id)) return;
-    for (const listener of listeners) listener();
+    events.emit(id);
   }
 
   return {
@@ -24,9 +25,9 @@ export function createDrafts() {
     get: (id) => drafts.get(id),
     set,
     clear: () => [...drafts.keys()].forEach((id) => set(id, null)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    subscribe(id, listener) {
+      events.on(id, listener);
+      return () => events.off(id, listener);
     },
 
     /** Returns a function that forgets the field again. */

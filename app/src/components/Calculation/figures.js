@@ -6,6 +6,8 @@ import {
 } from "@acquisition-crm/core";
 import { format } from "../Common/format";
 
+const ASK_YEAR = "enter year built";
+
 const money = (value, currency) => format.money(value, currency);
 const percent = (value) => format.percent(value);
 
@@ -14,7 +16,7 @@ function payoffTime(months) {
   return months === 0 ? "No loan" : inYearsAndMonths(months);
 }
 
-/** Each figure that a page shows: its label, and `show(value, currency)`. */
+/** Each figure of a page: `show(value, currency)`, and what it `asks(figures)` for while unknown. */
 export const FIGURES = {
   annualRent: { label: "Annual rent", show: money },
   totalCost: { label: "Total cost", show: money },
@@ -43,13 +45,15 @@ export const FIGURES = {
   remainingLife: {
     label: "Remaining life",
     title: "Remaining useful life",
+    asks: () => ASK_YEAR,
     show: (years) => (years === null ? NO_FIGURE : counted(years, "year")),
   },
-  landShare: { label: "Land", show: money },
+  landShare: { label: "Land", asks: () => "enter land value", show: money },
   buildingShare: { label: "Building", show: money },
   depreciation: {
-    label: "Depreciation per year",
-    caption: "Estimate, not the tax figure",
+    label: "Depreciation",
+    asks: ({ buildingShare }) => buildingShare !== null && ASK_YEAR,
+    caption: "Estimate per year, not the tax figure",
     show: money,
   },
 };

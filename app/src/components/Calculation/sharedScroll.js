@@ -11,8 +11,9 @@ export function createSharedScroll() {
 
   return {
     attach: (scenario, view) => void views.set(scenario, view),
-    lead(scenario, offset) {
-      leader = scenario;
+    follow: (scenario) => void (leader = scenario),
+    moved(scenario, offset) {
+      if (scenario !== leader) return;
       y = offset;
       align();
     },

@@ -1,5 +1,6 @@
 import { parseNumber, typeNumber } from "@acquisition-crm/core";
 import {
+  useCallback,
   useEffect,
   useMemo,
   useRef,
@@ -19,7 +20,11 @@ export const asTyped = (value, kind) => typeNumber(value, { kind, locale });
 
 export function useDraft(id) {
   const { drafts } = useControls();
-  return useSyncExternalStore(drafts.subscribe, () => drafts.get(id));
+  const subscribe = useCallback(
+    (listener) => drafts.subscribe(id, listener),
+    [drafts, id],
+  );
+  return useSyncExternalStore(subscribe, () => drafts.get(id));
 }
 
 export const shownError = (draft) => (draft?.errorShown ? draft.error : null);

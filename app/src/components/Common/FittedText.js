@@ -1,4 +1,6 @@
-import { Text, useWindowDimensions } from "react-native";
+import { memo } from "react";
+import { Dimensions, Text } from "react-native";
+import { text } from "./theme";
 
 // Generous widths of bold system type, in em. A browser cannot shrink text to fit by itself.
 const WIDE = 0.64;
@@ -10,15 +12,25 @@ function emsOf(words) {
 }
 
 /** One line at `size`, or smaller where `width` would cut it off. Its height never changes. */
-export function FittedText({ size, width, style, children }) {
-  const { fontScale } = useWindowDimensions();
+export const FittedText = memo(function FittedText({
+  size,
+  width,
+  style,
+  negative,
+  children,
+}) {
+  const fontScale = Dimensions.get("window").fontScale;
   const fontSize = Math.min(size, width / emsOf(children) / fontScale);
   return (
     <Text
       numberOfLines={1}
-      style={[style, { fontSize, lineHeight: Math.round(size * 1.25) }]}
+      style={[
+        style,
+        negative && text.negative,
+        { fontSize, lineHeight: Math.round(size * 1.25) },
+      ]}
     >
       {children}
     </Text>
   );
-}
+});

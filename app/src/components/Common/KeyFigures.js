@@ -1,11 +1,5 @@
 import { memo } from "react";
-import {
-  Pressable,
-  StyleSheet,
-  Text,
-  View,
-  useWindowDimensions,
-} from "react-native";
+import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 import { FittedText } from "./FittedText";
 import { format } from "./format";
 import { colors, layout, space, text } from "./theme";
@@ -44,7 +38,7 @@ const COLUMNS = [
 
 function changeStyle(change, better) {
   if (change * better > 0) return styles.gain;
-  return change < 0 ? styles.loss : null;
+  return change < 0 ? styles.loss : text.muted;
 }
 
 const KeyFigure = memo(function KeyFigure({
@@ -60,13 +54,14 @@ const KeyFigure = memo(function KeyFigure({
   const changed = change !== undefined && showChange(change, currency);
   const lines = (
     <>
-      <Text numberOfLines={1} maxFontSizeMultiplier={1.2} style={text.small}>
+      <FittedText size={12} width={width * 1.2} style={text.small}>
         {label}
-      </Text>
+      </FittedText>
       <FittedText
         size={24}
         width={width - space.s}
-        style={[text.price, value < 0 && text.negative]}
+        style={text.price}
+        negative={value < 0}
       >
         {shown}
       </FittedText>
@@ -92,7 +87,7 @@ const KeyFigure = memo(function KeyFigure({
           <FittedText
             size={14}
             width={changed ? width - space.s : width * 1.2}
-            style={[text.muted, changeStyle(change, better)]}
+            style={changeStyle(change, better)}
           >
             {changed || caption}
           </FittedText>
@@ -140,6 +135,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
   },
   pressed: { opacity: 0.5 },
-  gain: { color: colors.positive, fontWeight: "600" },
-  loss: { color: colors.negative, fontWeight: "600" },
+  gain: { ...text.figure, color: colors.positive },
+  loss: { ...text.figure, color: colors.negative },
 });

@@ -1,0 +1,29 @@
+// The Calculation tab, as a finger uses it.
+import { expect } from "@playwright/test";
+import { openTab, press, signIn } from "./steps.js";
+import { centreOf, dragFinger } from "./touch.js";
+
+export const scenarioPage = (page, scenario) =>
+  page.getByTestId(`${scenario} page`);
+
+export async function openCalculation(page, login, title = "Lindenstraße 12") {
+  await signIn(page, login);
+  await press(page, new RegExp(`^${title},`));
+  await openTab(page, "Calculation");
+  await expect(scenarioPage(page, "target")).toBeAttached();
+}
+
+/** A real touch swipe at height `y`, which waits until the page has come to rest. */
+export async function swipeTo(page, scenario, { y = 300, midway } = {}) {
+  const edges = [page.viewportSize().width - 20, 20].map((x) => ({ x, y }));
+  if (scenario === "current") edges.reverse();
+  await dragFinger(page, ...edges, { midway });
+  await expect(scenarioPage(page, scenario)).not.toHaveAttribute("inert");
+  await expect(scenarioPage(page, scenario)).toBeInViewport({ ratio: 0.99 });
+}
+
+/** Drags the slider's thumb from the middle of its track. */
+export async function slideBy(page, dx, dy = 0) {
+  const from = await centreOf(page.getByRole("slider"));
+  await dragFinger(page, from, { x: from.x + dx, y: from.y + dy });
+}
