@@ -11,6 +11,8 @@ import { makeTempDir, removeDir } from "../server/test/support/testServer.js";
 import { startMariadb } from "../test/cluster/support/mariadb.js";
 import { startSeaweedfs } from "../test/cluster/support/seaweedfs.js";
 
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true";
+
 const testsIn = (folder) =>
   readdirSync(new URL(`../${folder}`, import.meta.url), { withFileTypes: true })
     .filter(({ name }) => name.endsWith(".test.js"))

@@ -23,9 +23,19 @@ const webUrl = z.url({
   error: "Must be an http or https URL",
 });
 
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.literal("loopback"),
+]);
+
 const isTemplate = (value, ...placeholders) =>
   /^https?:\/\/[^/]/.test(value) &&
   placeholders.every((placeholder) => value.includes(placeholder));
+
+const DATABASE_URL_FORM = /^(mysql|mariadb):\/\/[^/?#]+\/[^/?#]+(\?ssl=true)?$/;
 
 const isWord = (value, word) => value?.toLowerCase() === word;
 
@@ -42,13 +52,7 @@ const environmentSchema = z.object({
     .transform((list) => list.split(/\s*,\s*/))
     .refine(
       (entries) =>
-        entries.every(
-          (entry) =>
-            z
-              .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
-              .or(z.literal("loopback"))
-              .safeParse(entry).success,
-        ),
+        entries.every((entry) => proxyAddress.safeParse(entry).success),
       'Must list addresses, subnets or "loopback", separated by commas',
     )
     .default(["loopback"]),
@@ -57,9 +61,9 @@ const environmentSchema = z.object({
 
   DATABASE_URL: z
     .string()
-    .regex(
-      /^(mysql|mariadb):\/\/[^/]+\/[^/?]+/,
-      "Must look like mysql://user:password@host/database",
+    .refine(
+      (url) => DATABASE_URL_FORM.test(url) && URL.canParse(url),
+      "Must be mysql://user:password@host/database, with ?ssl=true for TLS and a percent-encoded password",
     )
     .optional(),
   S3_BUCKET: z.string().optional(),

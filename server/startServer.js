@@ -23,6 +23,8 @@ async function openServices(services, standIns, onClose) {
 
   services.db = keep(await openDatabase(settings));
   services.storage = keep(await openStorage(settings));
+  if (settings.databaseUrl && !settings.s3)
+    log.warn("Files stay on this machine's disk. Several machines need S3_*.");
   services.scratch = await openScratch(settings.dataDir);
   services.sessions = await createSessions(services);
   services.limits = keep(createRateLimits(settings.rateLimits));

@@ -22,7 +22,10 @@ function* joinedInChunks(tuples) {
 }
 
 export function connectMysql(url) {
-  const sequelize = new Sequelize(url.replace(/^mariadb:/, "mysql:"), {
+  const [address, query] = url.replace(/^mariadb:/, "mysql:").split("?");
+  const ssl = query && { rejectUnauthorized: true, verifyIdentity: true };
+  const sequelize = new Sequelize(address, {
+    dialectOptions: { ssl },
     logging: false,
     pool: { max: 20 },
     hooks: {

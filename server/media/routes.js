@@ -81,6 +81,7 @@ export function mediaRoutes(router, services) {
       });
       if (range) response.set("Content-Range", `bytes ${start}-${end}/${size}`);
       await pipeline(bytes, response).catch((error) => {
+        bytes.destroy();
         // Players hang up as soon as they have enough.
         if (!HUNG_UP.includes(error.code)) throw error;
       });

@@ -11,7 +11,9 @@ export async function serve(settings) {
     if (error.code !== "EADDRINUSE") throw error;
     throw new Error(`Port ${settings.port} is taken. Set PORT to another one.`);
   });
-  console.log(`Acquisition CRM is running at ${server.url}`);
+  // One name throughout the docs and here, since a browser keeps its data by the address it opened.
+  const url = server.url.replace("//127.0.0.1:", "//localhost:");
+  console.log(`Acquisition CRM is running at ${url}`);
 
   await stopRequested;
   await server.close();

@@ -66,6 +66,13 @@ test("every bad setting is named at once, without its value", () => {
   );
 });
 
+test("a database URL whose options would be dropped, or whose password is not encoded, is refused", () => {
+  const read = (DATABASE_URL) => () => readSettings({ DATABASE_URL });
+  assert.throws(read("mysql://me:pw@db/crm?sslmode=required"), /ssl=true/);
+  assert.throws(read("mysql://me:p#w@db/crm"), /percent-encoded/);
+  assert.doesNotThrow(read("mariadb://me:p%23w@db:3307/crm?ssl=true"));
+});
+
 test("--help lists the commands, and a mistyped one fails with that list", async () => {
   const [help, mistyped, incomplete] = await Promise.all(
     [["--help"], ["bakup", "dir"], ["backup"]].map((words) =>

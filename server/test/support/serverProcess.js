@@ -26,7 +26,7 @@ export async function startServerProcess(envOverrides = {}, script = CLI) {
   });
   const exited = once(child, "exit");
   const [line] = await Promise.race([once(child.stdout, "data"), exited]);
-  const url = /http\S+/.exec(line)?.[0];
+  const url = /http\S+/.exec(line)?.[0].replace("localhost", "127.0.0.1");
   if (!url) throw new Error(`The server did not start: ${line}`);
 
   /** Gives the exit code. */

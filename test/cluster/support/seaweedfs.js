@@ -1,11 +1,12 @@
 import { randomBytes } from "node:crypto";
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdir, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { S3 } from "@aws-sdk/client-s3";
 import { freePorts, startDaemon } from "./daemon.js";
 
 const BUCKET = "crm-media";
-const PORT_FLAGS = ["s3", "master", "volume", "filer"].flatMap((part) => [
+const PARTS = ["s3", "master", "volume", "filer"];
+const PORT_FLAGS = PARTS.flatMap((part) => [
   `-${part}.port`,
   `-${part}.port.grpc`,
 ]);
@@ -39,11 +40,11 @@ export async function startSeaweedfs(parent) {
     await client.putObject({
       Bucket: BUCKET,
       Key: "ready",
-      Body: Buffer.alloc(100_000),
+      Body: randomBytes(100_000),
     });
   }
 
-  const stop = await startDaemon(
+  const kill = await startDaemon(
     "weed",
     [
       `-logdir=${dir}`,
@@ -64,6 +65,15 @@ export async function startSeaweedfs(parent) {
     ],
     { cwd: dir, probe },
   ).finally(() => client.destroy());
+
+  async function stop() {
+    await kill();
+    // No flag moves these.
+    for (const [index, part] of PARTS.entries())
+      await rm(`/tmp/seaweedfs-${part}-grpc-${ports[2 * index + 1]}.sock`, {
+        force: true,
+      });
+  }
 
   const env = {
     S3_ENDPOINT: endpoint,
