@@ -52,9 +52,9 @@ class ChangeSet {
     this.#changed.add(entry);
   }
 
-  /** Writes the changes, with the deletes that follow from them, and gives the latest mark. */
+  /** Writes the changes, with the deletes that follow from them, and gives `{ mark, written }`. */
   async save() {
-    if (this.#changed.size === 0) return this.#user.mark;
+    if (this.#changed.size === 0) return { mark: this.#user.mark };
     // An entity is listed as owned before it is listed as an owner, so one pass reaches the leaves.
     for (const rule of OWNERSHIP) await this.#cascade(rule);
     await this.#scheduleFileRemovals();
@@ -72,7 +72,8 @@ class ChangeSet {
       "UPDATE users SET clock = $clock, mark = $mark WHERE id = $userId",
       { bind: { clock, mark, userId }, transaction: this.transaction },
     );
-    return mark;
+    const records = entries.map(({ record }) => record);
+    return { mark, written: { records, clockBefore: this.#user.clock, clock } };
   }
 
   #remember(entity, records) {
@@ -132,11 +133,11 @@ class ChangeSet {
 
 /**
  * The only way to write records: runs `work(changes)` under the user's lock and saves what it set.
- * Gives `{ result, mark }`.
+ * Gives `{ result, mark, written }`, the last only when something changed.
  */
 export const changeRecords = ({ db, now }, userId, work) =>
   withUserLock(db, userId, async (user, transaction) => {
     const changes = new ChangeSet(db, user, now(), transaction);
     const result = await work(changes);
-    return { result, mark: await changes.save() };
+    return { result, ...(await changes.save()) };
   });
