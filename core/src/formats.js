@@ -7,7 +7,7 @@ export function createFormats(locale) {
   // Building a formatter costs about as much as a hundred uses of it.
   const formatters = new Map();
   function formatter(Type, options) {
-    const key = JSON.stringify(options);
+    const key = Object.values(options).join();
     if (!formatters.has(key)) formatters.set(key, new Type(locale, options));
     return formatters.get(key);
   }

@@ -1,5 +1,7 @@
 // The Calculation tab, as a finger uses it.
 import { expect } from "@playwright/test";
+import { newProperty, newUnit } from "../../test/support/edits.js";
+import { seedAccount } from "./seed.js";
 import { openTab, press, signIn } from "./steps.js";
 import { centreOf, dragFinger } from "./touch.js";
 
@@ -11,6 +13,17 @@ export async function openCalculation(page, login, title = "Lindenstraße 12") {
   await press(page, new RegExp(`^${title},`));
   await openTab(page, "Calculation");
   await expect(scenarioPage(page, "target")).toBeAttached();
+}
+
+/** Opens a property priced 300,000 with two flats at 625, and targets of 700. Gives the login. */
+export async function openDeal(page, server) {
+  const deal = newProperty();
+  const flats = ["Flat 1", "Flat 2"].map((label) =>
+    newUnit({ propertyId: deal.id, label, targetRent: 700 }),
+  );
+  const login = await seedAccount(server, [deal, ...flats]);
+  await openCalculation(page, login);
+  return login;
 }
 
 /** A real touch swipe at height `y`, which waits until the page has come to rest. */

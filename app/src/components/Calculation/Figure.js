@@ -11,10 +11,9 @@ function Value({ name }) {
   const { show, asks } = FIGURES[name];
   const value = figures[name];
   const request = value === null && asks?.(figures);
+  if (request) return <Text style={styles.request}>{request}</Text>;
   return (
-    <Amount style={request ? styles.request : text.figure} negative={value < 0}>
-      {request || show(value, currency)}
-    </Amount>
+    <Amount value={value} currency={currency} show={show} style={text.figure} />
   );
 }
 

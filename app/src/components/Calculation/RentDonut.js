@@ -65,11 +65,13 @@ function CashFlow() {
 
 function Share({ pick, style }) {
   const { figures, currency } = useFigures();
-  const value = pick(figures);
   return (
-    <Amount style={style} negative={value < 0}>
-      {format.money(value, currency)}
-    </Amount>
+    <Amount
+      value={pick(figures)}
+      currency={currency}
+      show={format.money}
+      style={style}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
-import { parentFieldOf, validateFields } from "@acquisition-crm/core";
+import { validateFields } from "@acquisition-crm/core";
 import { memo } from "react";
 import { useDispatch } from "react-redux";
-import { saveWhileTyping } from "../../actions/records";
+import { enterNumber } from "../../actions/calculation";
 import { usePropertyId } from "../Common/useDeal";
 import { NumberRow } from "./NumberRow";
 
@@ -18,20 +18,14 @@ export const StoredNumber = memo(function StoredNumber({
   const propertyId = usePropertyId();
   const id = recordId ?? propertyId;
 
-  function store(value) {
-    if (value === row.value) return;
-    const parent = parentFieldOf(entity) && { propertyId };
-    dispatch(
-      saveWhileTyping({ entity, id, fields: { ...parent, [field]: value } }),
-    );
-  }
-
   return (
     <NumberRow
       {...row}
       id={draftIdOf(id, field)}
       check={(value) => validateFields(entity, { [field]: value })?.[field]}
-      onValue={store}
+      onValue={(value) =>
+        dispatch(enterNumber({ entity, id, propertyId, field }, value))
+      }
     />
   );
 });

@@ -89,17 +89,16 @@ export function WhatIf() {
           onPress={tryBreakEven}
         />
       </View>
-      {isWhatIf && (
-        <View style={styles.buttons}>
-          <SteadyButton label="Reset" onPress={reset} style={styles.button} />
-          <SteadyButton
-            mode="contained"
-            label="Use as price"
-            onPress={adopt}
-            style={styles.button}
-          />
-        </View>
-      )}
+      {/* Mounted beforehand, so that the first move of the slider is as quick as the rest. */}
+      <View style={[styles.buttons, !isWhatIf && styles.gone]}>
+        <SteadyButton label="Reset" onPress={reset} style={styles.button} />
+        <SteadyButton
+          mode="contained"
+          label="Use as price"
+          onPress={adopt}
+          style={styles.button}
+        />
+      </View>
     </View>
   );
 }
@@ -123,4 +122,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.m,
   },
   button: { flexGrow: 1 },
+  gone: { display: "none" },
 });

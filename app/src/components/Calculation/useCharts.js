@@ -1,6 +1,7 @@
 import { startTransition, useEffect, useState } from "react";
 import { useSelector } from "react-redux";
 import { selectIsOnline } from "../../reducers/sync";
+import { loadCharts } from "./loadCharts";
 
 // The figures are painted before the chart library is read.
 const AFTER_FIGURES_MS = 50;
@@ -13,7 +14,7 @@ export function useCharts() {
   useEffect(() => {
     if (charts) return;
     const load = () =>
-      import("./charts").then(
+      loadCharts().then(
         (loaded) => startTransition(() => setCharts(loaded)),
         // Only a browser fetches it. It tries again on reconnecting; the numbers show meanwhile.
         () => {},
