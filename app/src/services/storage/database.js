@@ -1,6 +1,15 @@
 import pLimit from "p-limit";
 import { MIGRATIONS } from "./migrations.js";
 
+// A batch of pulled records touches index pages all over. A cache and a log of 16 MB each keep
+// those at hand, and copy each back once for several batches.
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 4000;
+`;
+
 async function inTransaction(sql, work) {
   await sql.execAsync("BEGIN IMMEDIATE");
   try {
@@ -35,7 +44,7 @@ async function migrate(sql, migrations) {
  * so all work goes through one queue; `work` gets the connection and must not queue more.
  */
 export async function openDatabase(sql, migrations = MIGRATIONS) {
-  await sql.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
+  await sql.execAsync(PRAGMAS);
   await migrate(sql, migrations);
   const { id } = await sql.getFirstAsync("SELECT id FROM identity");
   const inTurn = pLimit(1);
