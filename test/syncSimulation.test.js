@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { simulate } from "./support/simulation/index.js";
 
-const { SYNC_SEED, SYNC_SEEDS = 6 } = process.env;
+const { SYNC_SEED, SYNC_SEEDS = 12 } = process.env;
 const seeds = SYNC_SEED
   ? [SYNC_SEED]
   : Array.from({ length: Number(SYNC_SEEDS) }, (_, index) => index + 1);
@@ -38,7 +38,7 @@ for (const seed of seeds) {
 
 test(
   "the histories held every kind of fault",
-  { skip: seeds.length < 6 },
+  { skip: seeds.length < 12 },
   (t) => {
     t.diagnostic(JSON.stringify(counts));
     assert.deepEqual(
