@@ -63,7 +63,7 @@ export const mailtoUrl = ({ address, subject, body }) =>
   `mailto:${address.split("@").map(inMailto).join("@")}?subject=${inMailto(subject)}&body=${inMailto(body)}`;
 
 /** The text of an e-mail's Activity. `outcome` is "sent", or "written" where nobody can tell. */
-export const mailLogText = ({ outcome, name, subject, body }) =>
-  [`E-mail ${outcome} to ${name}`, subject.trim(), body.trim()]
-    .filter(Boolean)
-    .join("\n");
+export function mailLogText({ outcome, name, subject, body }) {
+  const topic = subject.trim() && `: ${subject.trim()}`;
+  return `E-mail ${outcome} to ${name}${topic}\n${body.trim()}`.trim();
+}

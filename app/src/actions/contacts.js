@@ -48,7 +48,9 @@ export const callContact = (contact, propertyId) => async (dispatch) => {
 async function handOver(message) {
   if (await mailComposer.hasMailComposer())
     return mailComposer.composeMail(message);
-  await openInOtherApp(mailtoUrl(message));
+  await openInOtherApp(mailtoUrl(message)).catch((cause) => {
+    throw new Error("No mail app is set up on this device.", { cause });
+  });
   return "written";
 }
 

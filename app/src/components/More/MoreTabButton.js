@@ -3,15 +3,12 @@ import { PlatformPressable } from "@react-navigation/elements";
 import { StyleSheet } from "react-native";
 import { Badge } from "react-native-paper";
 import { useSelector } from "react-redux";
-import { selectIsSignedIn } from "../../reducers/session";
 import { selectPendingUploadCount } from "../../reducers/uploads";
 import { colors, space } from "../Common/theme";
 
 /** The More tab with its badge, which the navigator's static options could not keep up to date. */
 export function MoreTabButton({ children, ...button }) {
-  const count = useSelector((state) =>
-    selectIsSignedIn(state) ? selectPendingUploadCount(state) : 0,
-  );
+  const count = useSelector(selectPendingUploadCount);
   const name = count > 0 ? `${counted(count, "upload")} pending` : undefined;
 
   return (

@@ -1,0 +1,72 @@
+import { signIn as signInByApi } from "../server/test/support/api.js";
+import {
+  addProperty,
+  agree,
+  button,
+  card,
+  goBack,
+  openTab,
+  press,
+  register,
+  shown,
+  signIn,
+} from "./support/steps.js";
+import { expect, test } from "./support/test.js";
+
+test("unsent work shows as pending, outlives a sign-out, and goes out afterwards", async ({
+  page,
+  server,
+}) => {
+  const login = await register(page);
+  await server.stop();
+  await addProperty(page);
+  await goBack(page);
+  await openTab(page, "More");
+  await press(page, /^Sync status/);
+  await press(page, "Sync now");
+  await expect(shown(page, "The server could not be reached.")).toBeVisible();
+  await expect(page.getByRole("status").first()).toHaveText("1 change pending");
+
+  await goBack(page);
+  await press(page, "Sign out");
+  await expect(shown(page, "Sign out with 1 change not sent?")).toBeVisible();
+  await agree(page, "Sign out");
+  await expect(button(page, "Try demo")).toBeVisible();
+
+  await server.start();
+  await signIn(page, login);
+  await expect(card(page, "Lindenstraße 12")).toBeVisible();
+  await openTab(page, "More");
+  await expect(shown(page, "Up to date")).toBeVisible();
+});
+
+test("a deleted account cannot sign in, and its address starts empty again", async ({
+  page,
+  server,
+}) => {
+  const login = await register(page);
+  await addProperty(page);
+  await goBack(page);
+  await openTab(page, "More");
+  await expect(shown(page, "Up to date")).toBeVisible();
+  await press(page, "Delete account");
+  await agree(page, "Delete account");
+  await expect(button(page, "Try demo")).toBeVisible();
+
+  const { status } = await signInByApi(server, login.email, login.password);
+  expect(status).toBe(401);
+  await register(page, login);
+  await expect(shown(page, "No properties yet – add your first")).toBeVisible();
+});
+
+test("More leads to Privacy and to the upload queue", async ({ page }) => {
+  await register(page);
+  await openTab(page, "More");
+  for (const name of ["Privacy", "Uploads"]) {
+    await press(page, new RegExp(`^${name}`));
+    await expect(
+      page.getByRole("heading", { name, exact: true }),
+    ).toBeVisible();
+    await goBack(page);
+  }
+});
