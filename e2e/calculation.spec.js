@@ -109,6 +109,16 @@ test("“4”, “,”, “0”, a swipe, then “5” reads 4,05, and a tap on 
   await expect(page.locator("body")).not.toContainText(/NaN|Infinity/);
 });
 
+test("after a tap, a new number replaces the old one", async ({
+  page,
+  server,
+}) => {
+  await openDeal(page, server);
+  await field(page, "Current rent of Flat 1").tap();
+  await page.keyboard.type("875");
+  await expect(keyFigure(page, "Factor 16.67")).toBeVisible();
+});
+
 test("a swipe that starts on a field turns the page", async ({
   page,
   server,

@@ -4,7 +4,14 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import { newProperty } from "../../test/support/edits";
 import { format } from "../src/components/Common/format";
 import { currentWorkspace } from "../src/services/session";
-import { fillIn, openTab, relaunch, stored, syncNow } from "./support/app";
+import {
+  fillIn,
+  openTab,
+  press,
+  relaunch,
+  stored,
+  syncNow,
+} from "./support/app";
 import {
   blur,
   enterCalculation,
@@ -35,9 +42,10 @@ test("“4”, “,”, “0”, a swipe, then “5” reads 4,05, though the ph
   await typeKeys("Interest", "4,0");
   await swipeTo("target", () => blur("Interest"));
   expect(focusedByApp()).toMatchObject([
-    { "aria-label": "Interest", value: "4,0", selectTextOnFocus: false },
+    { "aria-label": "Interest", value: "4,0" },
   ]);
 
+  expect(field("Interest").props.selectTextOnFocus).toBeFalsy();
   await typeKeys("Interest", "5");
   expect(field("Interest")).toHaveDisplayValue("4,05");
   expect(screen.queryByText(/NaN/, { includeHiddenElements: true })).toBeNull();
@@ -56,6 +64,12 @@ test("a rent's focus crosses to the other scenario, and its text does not", asyn
   expect(await stored("Unit", { label: "Flat 1" })).toMatchObject([
     { currentRent: 640, targetRent: 700 },
   ]);
+});
+
+test("tapping “enter year built” puts the cursor in that field", async () => {
+  await openDeal();
+  await press(/enter year built/);
+  expect(focusedByApp()).toMatchObject([{ "aria-label": "Year built" }]);
 });
 
 test("a swipe does not reopen a keyboard that Back has closed", async () => {

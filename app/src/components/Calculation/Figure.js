@@ -2,32 +2,40 @@ import { memo } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Icon } from "../Common/Icon";
 import { colors, layout, space, text } from "../Common/theme";
+import { usePropertyId } from "../Common/useDeal";
 import { Amount } from "./Amount";
 import { useControls, useFigures, useScenario } from "./contexts";
 import { FIGURES } from "./figures";
+import { draftIdOf } from "./StoredNumber";
 
 function Value({ name }) {
   const { figures, currency } = useFigures();
-  const { show, asks } = FIGURES[name];
-  const value = figures[name];
-  const request = value === null && asks?.(figures);
-  if (request) return <Text style={styles.request}>{request}</Text>;
   return (
-    <Amount value={value} currency={currency} show={show} style={text.figure} />
+    <Amount
+      value={figures[name]}
+      currency={currency}
+      show={FIGURES[name].show}
+      style={text.figure}
+    />
   );
 }
 
-/** A result, which shows its formula when tapped. Only its value renders when the figures change. */
-export const Figure = memo(function Figure({ name, bare }) {
-  const { explain } = useControls();
+// Only the value renders when the figures change.
+const Row = memo(function Row({ name, bare, words, field }) {
+  const { drafts, explain } = useControls();
+  const propertyId = usePropertyId();
   const scenario = useScenario();
   const { label, caption } = FIGURES[name];
 
   return (
     <Pressable
       role="button"
-      accessibilityHint="Shows the formula"
-      onPress={() => explain({ name, scenario })}
+      accessibilityHint={field ? "Goes to the field" : "Shows the formula"}
+      onPress={() =>
+        field
+          ? drafts.focus(draftIdOf(propertyId, field), scenario)
+          : explain({ name, scenario })
+      }
       style={({ pressed }) => [
         styles.row,
         !bare && styles.ruled,
@@ -38,11 +46,27 @@ export const Figure = memo(function Figure({ name, bare }) {
         <Text style={styles.label}>{label}</Text>
         {caption && <Text style={text.small}>{caption}</Text>}
       </View>
-      <Value name={name} />
-      <Icon name="information-outline" size={16} color={colors.outline} />
+      {field ? (
+        <Text style={styles.request}>{words}</Text>
+      ) : (
+        <Value name={name} />
+      )}
+      <Icon
+        name={field ? "pencil-outline" : "information-outline"}
+        size={16}
+        color={colors.outline}
+      />
     </Pressable>
   );
 });
+
+/** A result, which shows its formula when tapped, or leads to the field that it still needs. */
+export function Figure({ name, bare }) {
+  const described = useFigures();
+  const request =
+    described.figures[name] === null && FIGURES[name].asks?.(described);
+  return <Row name={name} bare={bare} {...request} />;
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -25,6 +25,13 @@ const Basis = memo(function Basis({ rents, price, isWhatIf }) {
   );
 });
 
+function describeRents(units, scenario) {
+  if (units.length === 0) return "No units yet";
+  return scenario === "target"
+    ? `${targetsSet(units)} of ${counted(units.length, "target")} set`
+    : counted(units.length, "unit");
+}
+
 /** What stays in view: the key figures, and the rents and the price that they rest on. */
 export function Headline() {
   const { explain } = useControls();
@@ -44,11 +51,7 @@ export function Headline() {
         onPress={onPress}
       />
       <Basis
-        rents={
-          scenario === "target"
-            ? `${targetsSet(units)} of ${counted(units.length, "target")} set`
-            : counted(units.length, "unit")
-        }
+        rents={describeRents(units, scenario)}
         price={format.money(figures.price, currency)}
         isWhatIf={isWhatIf}
       />

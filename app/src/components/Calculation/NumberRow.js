@@ -1,5 +1,6 @@
 import { memo } from "react";
 import {
+  Platform,
   StyleSheet,
   Text,
   TextInput,
@@ -10,7 +11,7 @@ import { fieldBox } from "../Common/FieldFrame";
 import { colors, layout, space, text } from "../Common/theme";
 import { useNumberInput } from "./useNumberInput";
 
-const BOX_WIDTH = 152;
+const BOX_WIDTH = 154;
 
 const Label = memo(function Label({ label, caption, strong }) {
   return (
@@ -96,8 +97,10 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     minWidth: 0,
     padding: space.xs,
+    paddingLeft: space.s,
     fontWeight: "400",
-    textAlign: "right",
+    // Android takes right-aligned text for scrollable, and keeps any swipe that starts on it.
+    textAlign: Platform.OS === "android" ? "left" : "right",
     outlineWidth: 0,
     outlineStyle: "solid",
   },

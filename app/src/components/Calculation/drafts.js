@@ -20,6 +20,11 @@ export function createDrafts() {
     events.emit(id);
   }
 
+  const fieldAt = (place, scenario) =>
+    [...inputs.keys()].find(
+      (field) => field.place === place && field.scenario === scenario,
+    );
+
   return {
     /** `{ text, before, error, errorShown }`, or undefined where the stored value shows. */
     get: (id) => drafts.get(id),
@@ -38,6 +43,9 @@ export function createDrafts() {
         if (focused === field) focused = null;
       };
     },
+
+    focus: (place, scenario) =>
+      inputs.get(fieldAt(place, scenario)).current.focus(),
 
     enter: (field) => void (focused = field),
 
@@ -61,9 +69,7 @@ export function createDrafts() {
     putDown(scenario) {
       const from = carried;
       carried = null;
-      const twin = [...inputs.keys()].find(
-        (field) => field.scenario === scenario && field.place === from?.place,
-      );
+      const twin = fieldAt(from?.place, scenario);
       if (!twin) return;
       if (twin.id === from.id) set(twin.id, drafts.get(twin.id) ?? from.draft);
       focused = twin;

@@ -6,7 +6,11 @@ import {
 } from "@acquisition-crm/core";
 import { format } from "../Common/format";
 
-const ASK_YEAR = "enter year built";
+const askYear = () => ({ words: "enter year built", field: "yearBuilt" });
+const askLand = ({ property }) => ({
+  words: "enter land value",
+  field: property.plotArea == null ? "plotArea" : "landValuePerM2",
+});
 
 const money = (value, currency) => format.money(value, currency);
 const percent = (value) => format.percent(value);
@@ -16,7 +20,7 @@ function payoffTime(months) {
   return months === 0 ? "No loan" : inYearsAndMonths(months);
 }
 
-/** Each figure of a page: `show(value, currency)`, and what it `asks(figures)` for while unknown. */
+/** Each figure of a page: `show(value, currency)`, and the field that it `asks` for while unknown. */
 export const FIGURES = {
   annualRent: { label: "Annual rent", show: money },
   totalCost: { label: "Total cost", show: money },
@@ -45,14 +49,14 @@ export const FIGURES = {
   remainingLife: {
     label: "Remaining life",
     title: "Remaining useful life",
-    asks: () => ASK_YEAR,
+    asks: askYear,
     show: (years) => (years === null ? NO_FIGURE : counted(years, "year")),
   },
-  landShare: { label: "Land", asks: () => "enter land value", show: money },
+  landShare: { label: "Land", asks: askLand, show: money },
   buildingShare: { label: "Building", show: money },
   depreciation: {
     label: "Depreciation",
-    asks: ({ buildingShare }) => buildingShare !== null && ASK_YEAR,
+    asks: ({ figures }) => figures.buildingShare !== null && askYear(),
     caption: "Estimate per year, not the tax figure",
     show: money,
   },

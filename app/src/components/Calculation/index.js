@@ -5,6 +5,10 @@ export const propertyTabs = {
   Calculation: {
     screen: Calculation,
     linking: "calculation",
-    options: tabNamed("Calculation", "calculator-variant-outline"),
+    options: {
+      ...tabNamed("Calculation", "calculator-variant-outline"),
+      // The longest of the labels would be cut off in an equal share of the bar.
+      tabBarItemStyle: { flex: 1.2 },
+    },
   },
 };

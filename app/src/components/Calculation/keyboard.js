@@ -11,5 +11,11 @@ export function focusWithCaret(input, caret) {
   if (caret !== undefined) input.setSelection(caret, caret);
 }
 
+/** Props for an input whose text is selected as it gets the focus. */
+export const selectingOnFocus = (onFocus) => ({
+  selectTextOnFocus: true,
+  onFocus,
+});
+
 /** Props for controls that leave the focus where it is. On a phone, all do. */
 export const keepingFocus = {};

@@ -8,4 +8,12 @@ export function focusWithCaret(input, caret) {
   if (caret !== undefined) input.setSelectionRange(caret, caret);
 }
 
+// `selectTextOnFocus` selects after a timer here, which can swallow the first digit.
+export const selectingOnFocus = (onFocus) => ({
+  onFocus(event) {
+    event.target.select();
+    onFocus();
+  },
+});
+
 export const keepingFocus = { onMouseDown: (event) => event.preventDefault() };

@@ -10,6 +10,7 @@ import {
 import { format } from "../Common/format";
 import { keypadFor } from "../Common/TextField";
 import { useControls, useScenario } from "./contexts";
+import { selectingOnFocus } from "./keyboard";
 
 // Long enough that "19" on the way to "1970" raises no complaint.
 const ERROR_PAUSE_MS = 900;
@@ -70,6 +71,11 @@ export function useNumberInput({
     onValue(error ? before : read.value);
   }
 
+  function onFocus() {
+    drafts.enter(field);
+    setFocused(true);
+  }
+
   return {
     focused,
     error: shownError(draft),
@@ -78,12 +84,8 @@ export function useNumberInput({
       ref,
       value: draft?.text ?? asTyped(value, kind),
       // A new number replaces the old one, but half-typed text is continued.
-      selectTextOnFocus: !draft,
+      ...(draft ? { onFocus } : selectingOnFocus(onFocus)),
       onChangeText,
-      onFocus() {
-        drafts.enter(field);
-        setFocused(true);
-      },
       onBlur() {
         drafts.leave(field);
         setFocused(false);

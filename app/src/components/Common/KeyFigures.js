@@ -51,7 +51,8 @@ const KeyFigure = memo(function KeyFigure({
 }) {
   const { name, label, caption, better, show, showChange } = column;
   const shown = show(value, currency);
-  const changed = change !== undefined && showChange(change, currency);
+  const changed =
+    change === 0 ? "no change" : change != null && showChange(change, currency);
   const lines = (
     <>
       <FittedText size={12} width={width * 1.2} style={text.small}>
