@@ -6,6 +6,7 @@ import { playbackChanged, recordingChanged } from "../reducers/viewings";
 import { watchForeground } from "../services/device/foreground";
 import { openPlayer } from "../services/device/player";
 import { openRecorder } from "../services/device/recorder";
+import { currentWorkspace } from "../services/session";
 import { attempt } from "./records";
 import { addCapture } from "./uploads";
 
@@ -35,7 +36,13 @@ export const stopRecording = () => () =>
     return end?.() ?? false;
   });
 
-async function record(dispatch, place) {
+function keep(dispatch, workspace, note) {
+  if (currentWorkspace() === workspace) return dispatch(addCapture(note));
+  // The sign-in expired meanwhile. The file still reaches its folder, and the next start adopts it.
+  return workspace.uploads.add(note).catch(() => false);
+}
+
+async function record(dispatch, workspace, place) {
   const stopWith = async (notice) =>
     (await dispatch(stopRecording())) && dispatch(noticeShown(notice));
   const show = (elapsedMs) =>
@@ -55,10 +62,8 @@ async function record(dispatch, place) {
     let saved = false;
     await dispatch(
       attempt("The voice note was not saved.", async () => {
-        const note = await recorder.stop();
-        saved = await dispatch(
-          addCapture({ ...place, kind: "voice", ...note }),
-        );
+        const note = { ...place, kind: "voice", ...(await recorder.stop()) };
+        saved = await keep(dispatch, workspace, note);
       }),
     );
     dispatch(recordingChanged(null));
@@ -74,8 +79,8 @@ export const startRecording = (place) => (dispatch) =>
     await silence(dispatch);
     let allowed = true;
     await dispatch(
-      attempt("The recording did not start.", async () => {
-        allowed = await record(dispatch, place);
+      attempt("The recording did not start.", async (workspace) => {
+        allowed = await record(dispatch, workspace, place);
       }),
     );
     return allowed;

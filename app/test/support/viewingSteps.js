@@ -2,14 +2,16 @@
 import { counted } from "@acquisition-crm/core";
 import { act, screen } from "@testing-library/react-native";
 import { newProperty } from "../../../test/support/edits";
-import { openTab, press, pressOn, seed } from "./app";
+import { navigation, openTab, press, pressOn, seed } from "./app";
 import { audio } from "./phone/audio";
 
 /** From the Board to the Viewings tab of a new property, whose id it gives. */
 export async function openViewings(fields) {
   const property = newProperty(fields);
   await seed(property);
-  await press(/^Lindenstraße 12/);
+  await act(async () =>
+    navigation.navigate("Property", { propertyId: property.id }),
+  );
   await openTab("Viewings");
   return property.id;
 }

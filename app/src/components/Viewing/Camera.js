@@ -1,6 +1,6 @@
 import { QUESTION_KEYS, counted } from "@acquisition-crm/core";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectMediaByQuestion, selectViewing } from "../../reducers/viewings";
@@ -56,6 +56,12 @@ function Viewfinder({ place }) {
   const [status, setStatus] = useState("starting");
   const [light, setLight] = useState(false);
   const done = { label: "Done", onPress: () => navigation.goBack() };
+
+  // The camera is off under another screen, and starts afresh afterwards.
+  useEffect(
+    () => navigation.addListener("blur", () => setStatus("starting")),
+    [navigation],
+  );
 
   if (PROBLEMS[status]) {
     return (

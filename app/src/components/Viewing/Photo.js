@@ -2,6 +2,7 @@ import { QUESTIONS } from "@acquisition-crm/core";
 import { ImageGallery } from "@georstat/react-native-image-gallery";
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
+import { cloneElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
@@ -13,23 +14,23 @@ import {
 import { Button } from "../Common/Button";
 import { Gone } from "../Common/Gone";
 import { IconButton } from "../Common/IconButton";
-import { MediaThumbnail } from "../Common/MediaThumbnail";
 import { colors, layout, space, text } from "../Common/theme";
 import { useLoadedRecords } from "../Common/useLoadedRecords";
 import { useMediaUri } from "../Common/useMediaUri";
 import { darkroom } from "./darkroom";
 import { useDeleteMedia } from "./useDeleteMedia";
 
-const THUMB_PITCH = 56;
-
 // Each page has its own buttons, so "Delete" can only ever mean the photo that is in view.
 function PhotoPage({ media, caption, onClose }) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { uri, problem } = useMediaUri(media);
   const askToDelete = useDeleteMedia();
 
   return (
-    <View testID={caption} style={[styles.page, { paddingTop: top }]}>
+    <View
+      testID={caption}
+      style={[layout.fill, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <View style={layout.row}>
         <IconButton
           label="Close"
@@ -65,32 +66,22 @@ function PhotoPage({ media, caption, onClose }) {
 }
 
 function Gallery({ photos, question, opened, onClose }) {
-  const nameOf = (index) => `${question} photo ${index + 1}`;
   const modal = ImageGallery({
     isOpen: true,
     close: onClose,
     images: photos,
     initialIndex: photos.indexOf(opened),
-    thumbSize: THUMB_PITCH,
+    hideThumbs: true,
     renderCustomImage: (media, index) => (
       <PhotoPage
         media={media}
-        caption={`${nameOf(index)} of ${photos.length}`}
+        caption={`${question} photo ${index + 1} of ${photos.length}`}
         onClose={onClose}
       />
     ),
-    renderCustomThumb: (media, index) => (
-      <View style={styles.thumb}>
-        <MediaThumbnail
-          media={media}
-          size={THUMB_PITCH - space.s}
-          label={nameOf(index)}
-        />
-      </View>
-    ),
   });
   // Only its content: its Modal would swallow Android's Back and cover the confirmation.
-  return <View style={darkroom.screen}>{modal.props.children}</View>;
+  return cloneElement(modal.props.children, { style: darkroom.screen });
 }
 
 /** One question's photos at full size, in the order they were taken. */
@@ -127,9 +118,6 @@ export function Photo({ route }) {
 }
 
 const styles = StyleSheet.create({
-  // The gallery lays its thumbnails over the page, one pitch above the edge.
-  page: { flex: 1, paddingBottom: THUMB_PITCH * 2 + space.s },
   absent: { ...text.centred, margin: "auto", padding: space.xl },
-  thumb: { width: THUMB_PITCH, padding: space.xs },
   gone: { ...layout.readable, flex: 1, padding: space.xxl },
 });

@@ -3,6 +3,8 @@ import { useEffect } from "react";
 import { useDispatch } from "react-redux";
 import { stopPlayback, stopRecording } from "../../actions/voiceNotes";
 
+const SHOWS_RECORDING = ["Viewing", "ViewingCamera"];
+
 /**
  * A recording goes on from step to step and in the camera. Leaving for any other screen saves
  * it, so that the microphone is never on out of sight.
@@ -16,8 +18,8 @@ export function useSoundWhileOpen() {
       dispatch(stopRecording());
       dispatch(stopPlayback());
     }
-    const unlisten = navigation.addListener("blur", () => {
-      if (navigation.getState().routes.at(-1).name !== "ViewingCamera") end();
+    const unlisten = navigation.addListener("state", ({ data }) => {
+      if (!SHOWS_RECORDING.includes(data.state.routes.at(-1).name)) end();
     });
     return () => {
       unlisten();

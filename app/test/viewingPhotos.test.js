@@ -1,0 +1,127 @@
+import { screen, waitFor, within } from "@testing-library/react-native";
+import * as Linking from "expo-linking";
+import {
+  agree,
+  launchDemo,
+  press,
+  pressOn,
+  relaunch,
+  stored,
+} from "./support/app";
+import { camera, somePhoto } from "./support/phone/camera";
+import { caches, urisUnder } from "./support/phone/disk";
+import { gallery } from "./support/phone/gallery";
+import { picker } from "./support/phone/picker";
+import {
+  goToStep,
+  later,
+  openViewings,
+  resumeViewing,
+  shutter,
+  startViewing,
+  takePhotos,
+} from "./support/viewingSteps";
+
+jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
+
+beforeEach(async () => {
+  await launchDemo();
+  await openViewings();
+  await startViewing();
+});
+
+const questionsOfMedia = async () =>
+  (await stored("Media")).map(({ questionKey }) => questionKey).sort();
+
+test("photos from the camera and the gallery belong to their questions", async () => {
+  await takePhotos(2);
+  await goToStep("Cellar");
+  picker.pick = () => Promise.all([somePhoto(5), somePhoto(6)]);
+  await press("Gallery");
+  await screen.findByText("2 photos");
+
+  expect(await questionsOfMedia()).toEqual([
+    "cellar",
+    "cellar",
+    "roof",
+    "roof",
+  ]);
+});
+
+test("taps during a slow shot each give a photo, and Done waits for them", async () => {
+  const firstShot = later();
+  camera.expose = () => firstShot.promise;
+  await press("Take photo");
+  for (let tap = 0; tap < 3; tap += 1) await pressOn(await shutter());
+  await press("Done");
+  expect(screen.getByTestId("camera")).toBeOnTheScreen();
+
+  await firstShot.resolve(await somePhoto());
+  await screen.findByText("Step 1 of 8");
+  await screen.findByText("3 photos");
+});
+
+test("a shot that fails says so, and the next one works", async () => {
+  camera.expose = jest.fn(somePhoto).mockRejectedValueOnce(new Error("Busy."));
+  await press("Take photo");
+  await pressOn(await shutter());
+  await screen.findByText("The photo was not taken. Busy.");
+  await pressOn(await shutter());
+  await screen.findByText("1 photo");
+});
+
+test("a denied camera gets the reason and the settings, and works once it is allowed", async () => {
+  camera.granted = false;
+  await press("Take photo");
+  await screen.findByText("Photos need the camera");
+  await press("Open settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  camera.granted = true;
+  await press("Try again");
+  await pressOn(await shutter());
+  await screen.findByText("1 photo");
+});
+
+test("the gallery gets copies only once the person has switched them on", async () => {
+  await takePhotos(1);
+  expect(gallery.photos).toEqual([]);
+
+  await press("Take photo");
+  await press("Copy to gallery", "switch");
+  await relaunch();
+  await resumeViewing();
+  await takePhotos(1);
+  await waitFor(() => expect(gallery.photos).toEqual([camera.shots[1]]));
+  await waitFor(() => expect(urisUnder(caches())).toEqual([]));
+});
+
+test("a refused gallery keeps the switch off, and the viewing keeps its photo", async () => {
+  gallery.granted = false;
+  await press("Take photo");
+  await press("Copy to gallery", "switch");
+  expect(screen.getByText(/^Copies need the permission/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole("switch", { name: "Copy to gallery" }),
+  ).not.toBeChecked();
+  await pressOn(await shutter());
+  await screen.findByText("1 photo");
+});
+
+test("a photo is deleted from the full-screen view, after a confirmation", async () => {
+  await takePhotos(2);
+  const [first] = (await stored("Media")).sort((a, b) =>
+    a.capturedAt.localeCompare(b.capturedAt),
+  );
+  await press(/^Roof photo 2/);
+  const page = within(await screen.findByTestId("Roof photo 2 of 2"));
+  const remove = page.getByRole("button", { name: "Delete photo" });
+  await pressOn(remove);
+  await agree("Cancel");
+  expect(await stored("Media")).toHaveLength(2);
+
+  await pressOn(remove);
+  await agree("Delete");
+  await screen.findByText("1 photo");
+  expect(await stored("Media")).toMatchObject([{ id: first.id }]);
+});
