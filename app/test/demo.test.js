@@ -48,11 +48,10 @@ test("the demo is marked, offers no account actions, and makes no request", asyn
 
 test("check 12: registering, once confirmed, clears the sandbox and the board is empty", async () => {
   expect(urisUnder(documents())).toHaveLength(1);
-  // An instant reply would fall inside the press, whose renders React batches into one.
-  backend.delayMs = 50;
   await submitLogin("Create account");
   await agree("Clear and register");
 
+  await openTab("Board");
   expect(await screen.findByText(EMPTY_BOARD)).toBeOnTheScreen();
   expect(databaseFiles.has("demo.db")).toBe(false);
   expect(urisUnder(documents())).toEqual([]);
