@@ -9,6 +9,7 @@ import {
   addProperty,
   agree,
   button,
+  fillIn,
   press,
   register,
   shown,
@@ -56,22 +57,40 @@ async function inViewing(page, enter = register) {
   return login;
 }
 
-test("check 7: three photos wait while offline, and upload when the network returns", async ({
-  page,
-  context,
-  server,
-}) => {
+async function takeThreeOffline(page) {
   await inViewing(page);
-  await context.setOffline(true);
+  await page.context().setOffline(true);
   await takePhotos(page, 3);
-  await expect(button(page, "3 uploads pending")).toBeVisible();
-  await expect(photosThatAre(page, "waiting to upload")).toHaveCount(3);
-  expect(await filesOn(server)).toHaveLength(0);
+}
 
-  await context.setOffline(false);
+async function allThreeArriveOnceOnline(page, server) {
+  expect(await filesOn(server)).toHaveLength(0);
+  await page.context().setOffline(false);
   await expect(button(page, "No uploads pending")).toBeVisible();
   await expect(photosThatAre(page, "uploaded")).toHaveCount(3);
   expect(await filesOn(server)).toHaveLength(3);
+}
+
+/** In the page. */
+const countStoredFiles = () =>
+  new Promise((resolve) => {
+    indexedDB.open("media").onsuccess = ({ target: { result: database } }) => {
+      const counting = database
+        .transaction("files")
+        .objectStore("files")
+        .count();
+      counting.onsuccess = () => resolve(counting.result);
+    };
+  });
+
+test("check 7: three photos wait while offline, and upload when the network returns", async ({
+  page,
+  server,
+}) => {
+  await takeThreeOffline(page);
+  await expect(button(page, "3 uploads pending")).toBeVisible();
+  await expect(photosThatAre(page, "waiting to upload")).toHaveCount(3);
+  await allThreeArriveOnceOnline(page, server);
 });
 
 test("check 7: the photos survive a reload before their upload", async ({
@@ -79,9 +98,7 @@ test("check 7: the photos survive a reload before their upload", async ({
   context,
   server,
 }) => {
-  await inViewing(page);
-  await context.setOffline(true);
-  await takePhotos(page, 3);
+  await takeThreeOffline(page);
 
   // The page itself has to load again, so from here only the uploads have no connection.
   await page.route("**/media", (route) => route.abort());
@@ -94,10 +111,7 @@ test("check 7: the photos survive a reload before their upload", async ({
 
   await context.setOffline(true);
   await page.unroute("**/media");
-  expect(await filesOn(server)).toHaveLength(0);
-  await context.setOffline(false);
-  await expect(photosThatAre(page, "uploaded")).toHaveCount(3);
-  expect(await filesOn(server)).toHaveLength(3);
+  await allThreeArriveOnceOnline(page, server);
 });
 
 test("a gallery photo reaches the server without its position, and a second device shows it", async ({
@@ -146,7 +160,7 @@ test("the queue explains each wait and each failure", async ({
   await expect(shown(page, "The file is empty.")).toBeVisible();
   await expect(shown(page, /cannot be read as a picture/)).toHaveCount(2);
 
-  await server.stop();
+  await page.route("**/media", (route) => route.abort());
   await context.setOffline(false);
   await expect(shown(page, /^Attempt 1 of 10 · next in 0:2\d$/)).toBeVisible();
   await expect(shown(page, "The server could not be reached.")).toBeVisible();
@@ -157,7 +171,7 @@ test("the queue explains each wait and each failure", async ({
     violations.filter(({ impact }) => ["serious", "critical"].includes(impact)),
   ).toEqual([]);
 
-  await server.start();
+  await page.unroute("**/media");
   await press(page, "Upload now");
   for (const left of [3, 2, 1]) {
     await expect(page.getByTestId("upload")).toHaveCount(left);
@@ -168,7 +182,10 @@ test("the queue explains each wait and each failure", async ({
   expect(await filesOn(server)).toHaveLength(1);
 });
 
-test("the demo uploads nothing, and says so", async ({ page, server }) => {
+test("the demo uploads nothing, and registering removes its files", async ({
+  page,
+  server,
+}) => {
   await inViewing(page, tryDemo);
   await takePhotos(page, 1);
   await expect
@@ -177,4 +194,16 @@ test("the demo uploads nothing, and says so", async ({ page, server }) => {
   await press(page, "On this device only");
   await expect(shown(page, /The demo uploads nothing/)).toBeVisible();
   expect(await filesOn(server)).toHaveLength(0);
+
+  expect(await page.evaluate(countStoredFiles)).toBe(3);
+
+  await page.goto("/more");
+  await press(page, "Create account");
+  await fillIn(page, {
+    "E-mail": "buyer@example.com",
+    Password: "correct horse",
+  });
+  await press(page, "Create account");
+  await agree(page, "Clear and register");
+  await expect.poll(() => page.evaluate(countStoredFiles)).toBe(0);
 });

@@ -64,8 +64,8 @@ export const UploadRow = memo(function UploadRow({ item }) {
 const styles = StyleSheet.create({
   row: {
     ...layout.hairlineBelow,
-    flexDirection: "row",
-    gap: space.m,
+    ...layout.row,
+    alignItems: "flex-start",
     paddingHorizontal: space.l,
     paddingVertical: space.m,
     backgroundColor: colors.card,

@@ -9,10 +9,12 @@ const sessionType = FileSystem.FileSystemSessionType.FOREGROUND;
 
 async function replyOf(task, start, signal) {
   if (signal.aborted) throw networkError();
-  signal.addEventListener("abort", () => task.cancelAsync());
-  const result = await start().catch((error) =>
-    Promise.reject(networkError(error)),
-  );
+  const cancel = () => task.cancelAsync();
+  signal.addEventListener("abort", cancel);
+  const result = await start()
+    .catch((error) => Promise.reject(networkError(error)))
+    // Nothing else removes the progress listener of a task that has ended.
+    .finally(cancel);
   if (!result) throw networkError();
 
   const headers = Object.entries(result.headers).map(([name, value]) => [

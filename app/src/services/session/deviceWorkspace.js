@@ -37,10 +37,19 @@ export async function openDeviceWorkspace(name, client) {
   }
 
   // A suspended app hears of no change, so it asks.
+  const resumeUploads = () => isOnline().then(connectionIs);
+
   function catchUp() {
-    isOnline().then(connectionIs);
+    resumeUploads();
     return sync?.run();
   }
+
+  // A phone with one bar reports no change when the signal gets good, but sync finds out.
+  let syncWasFailing = false;
+  sync?.events.on("status", ({ error }) => {
+    if (syncWasFailing && !error) resumeUploads();
+    syncWasFailing = Boolean(error);
+  });
 
   // The server has written keys and started transcripts, which only a pull brings.
   uploads.events.on("uploaded", () => {
