@@ -22,4 +22,5 @@ export const restoreProgress = (viewingId) => async (dispatch, getState) => {
   );
 };
 
-export const forgetProgress = (viewingId) => forget(reminderOf(viewingId));
+export const forgetProgress = (viewingId) => () =>
+  forget(reminderOf(viewingId));

@@ -2,11 +2,11 @@ import { answerId, describeViewing } from "@acquisition-crm/core";
 import { v4 as newId } from "uuid";
 import { selectProperty } from "../reducers/deals";
 import { selectById } from "../reducers/records";
-import { selectViewing } from "../reducers/viewings";
+import { selectRecording, selectViewing } from "../reducers/viewings";
 import { locateOnce } from "../services/device/location";
 import { currentWorkspace } from "../services/session";
 import { stageMove } from "./properties";
-import { activity, deleteRecord, saveEdits, saveWhileTyping } from "./records";
+import { activity, saveEdits, saveWhileTyping } from "./records";
 import { forgetProgress, noteProgress } from "./viewingProgress";
 import { stopRecording } from "./voiceNotes";
 
@@ -50,7 +50,7 @@ export const answerQuestion = (viewingId, questionKey, changes) =>
 export const finishViewing =
   ({ id, propertyId }) =>
   async (dispatch, getState) => {
-    await dispatch(stopRecording());
+    if (selectRecording(getState())) await dispatch(stopRecording());
     const state = getState();
     const all = (entity) => Object.values(selectById(state, entity, id));
     const summary = describeViewing(all("Answer"), all("Media"));
@@ -65,13 +65,6 @@ export const finishViewing =
         ...(wasPlanned ? stageMove(state, propertyId, "viewed") : []),
       ),
     );
-    if (saved) await forgetProgress(id);
+    if (saved) await dispatch(forgetProgress(id));
     return saved;
   };
-
-export const deleteViewing = (viewingId) => async (dispatch) => {
-  await dispatch(stopRecording());
-  const deleted = await dispatch(deleteRecord("Viewing", viewingId));
-  if (deleted) await forgetProgress(viewingId);
-  return deleted;
-};

@@ -5,14 +5,13 @@ import {
 } from "@acquisition-crm/core";
 import { StyleSheet, Text, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import { deleteViewing } from "../../actions/viewings";
+import { forgetProgress } from "../../actions/viewingProgress";
 import { selectById } from "../../reducers/records";
 import { selectInDemo } from "../../reducers/session";
 import { selectUploadState } from "../../reducers/uploads";
 import { selectAnswers, selectMediaByQuestion } from "../../reducers/viewings";
 import { Avatar } from "../Common/Avatar";
-import { Button } from "../Common/Button";
-import { useConfirm } from "../Common/ConfirmProvider";
+import { DeleteButton } from "../Common/DeleteButton";
 import { format } from "../Common/format";
 import { ListRow } from "../Common/ListRow";
 import { Section } from "../Common/Section";
@@ -69,22 +68,10 @@ function AnswerRows({ viewing, answers, onEdit }) {
 
 export function Summary({ property, viewing, locating, onEdit, onDeleted }) {
   const dispatch = useDispatch();
-  const confirm = useConfirm();
   const answers = useSelector((state) => selectAnswers(state, viewing.id));
   const media = Object.values(
     useSelector((state) => selectById(state, "Media", viewing.id)),
   );
-
-  async function remove() {
-    const agreed = await confirm({
-      title: "Delete this viewing?",
-      message:
-        "Its answers, photos and voice notes are deleted on all your devices.",
-      action: "Delete",
-      destructive: true,
-    });
-    if (agreed && (await dispatch(deleteViewing(viewing.id)))) onDeleted();
-  }
 
   return (
     <>
@@ -109,7 +96,15 @@ export function Summary({ property, viewing, locating, onEdit, onDeleted }) {
         viewing={viewing}
         locating={locating}
       />
-      <Button mode="text" destructive label="Delete viewing" onPress={remove} />
+      <DeleteButton
+        entity="Viewing"
+        id={viewing.id}
+        message="Its answers, photos and voice notes are deleted on all your devices."
+        onDeleted={() => {
+          dispatch(forgetProgress(viewing.id));
+          onDeleted();
+        }}
+      />
     </>
   );
 }
