@@ -1,6 +1,6 @@
 import { counted } from "@acquisition-crm/core";
 import { PlatformPressable } from "@react-navigation/elements";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { Badge } from "react-native-paper";
 import { useSelector } from "react-redux";
 import { selectPendingUploadCount } from "../../reducers/uploads";
@@ -10,10 +10,14 @@ import { colors, space } from "../Common/theme";
 export function MoreTabButton({ children, ...button }) {
   const count = useSelector(selectPendingUploadCount);
   const name = count > 0 ? `${counted(count, "upload")} pending` : undefined;
+  // A browser names the tab from its content. A phone reads one element: its name, then its value.
+  const spoken = Platform.select({
+    web: { "aria-label": undefined },
+    default: { accessibilityValue: { text: name } },
+  });
 
   return (
-    // A phone's screen reader takes the tab as one element, and reads the value after its name.
-    <PlatformPressable {...button} accessibilityValue={{ text: name }}>
+    <PlatformPressable {...button} {...(name && spoken)}>
       {children}
       {name && (
         <Badge role="img" aria-label={name} size={18} style={styles.badge}>
