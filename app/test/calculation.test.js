@@ -148,7 +148,7 @@ test("the pages hold still while a finger is on the slider", async () => {
       (view) => view.props.scrollEnabled,
     );
 
-  await act(async () => slider.props.onSlidingStart());
+  await act(async () => slider.props.onSlidingStart([300_000]));
   await act(async () => slider.props.onValueChange([270_120]));
   expect(mayMove()).toEqual([false, false]);
   expect(screen.getByLabelText("Factor 18.0")).toBeOnTheScreen();

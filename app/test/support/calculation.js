@@ -1,8 +1,14 @@
 // The Calculation tab, and the events that a phone's pager and keyboard send to it.
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import React from "react";
 import { newProperty, newUnit } from "../../../test/support/edits";
 import { Rings } from "../../src/components/Calculation/charts";
 import { launchSignedIn, openTab, press, seed } from "./app";
+
+// The charts and the page out of view follow on timers, which fire between a test's steps.
+jest
+  .spyOn(React, "startTransition")
+  .mockImplementation((update) => void act(update));
 
 export async function enterCalculation() {
   await press(/^Lindenstraße 12,/);

@@ -1,6 +1,6 @@
 import { nearestOffer, nextOffer, offerRange } from "@acquisition-crm/core";
 import { Slider } from "@miblanchard/react-native-slider";
-import { memo, useContext } from "react";
+import { memo, useContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { format } from "../Common/format";
 import { IconButton } from "../Common/IconButton";
@@ -12,6 +12,33 @@ const GRIP = { width: 56, height: TOUCH_SIZE };
 const STEPS = { decrement: -1, increment: 1 };
 const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
 
+const Track = memo(function Track({ price, value, onHold, onChange }) {
+  const setSliding = useContext(SlidingContext);
+  const { min, max } = offerRange(price);
+  function hold(amount) {
+    setSliding?.(amount !== null);
+    onHold(amount);
+  }
+
+  return (
+    <Slider
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      trackClickable={false}
+      thumbTouchSize={GRIP}
+      renderThumbComponent={() => THUMB}
+      trackStyle={styles.track}
+      minimumTrackTintColor="transparent"
+      maximumTrackTintColor={colors.onPlumMuted}
+      containerStyle={styles.slider}
+      onSlidingStart={([amount]) => hold(amount)}
+      onValueChange={([amount]) => onChange(nearestOffer(amount, price))}
+      onSlidingComplete={() => hold(null)}
+    />
+  );
+});
+
 /**
  * Slides from 50 to 150 % of `price`. Only the thumb takes a finger, so a scroll or a swipe that
  * starts on the track changes no price.
@@ -22,7 +49,8 @@ export const PriceSlider = memo(function PriceSlider({
   currency,
   onChange,
 }) {
-  const setSliding = useContext(SlidingContext);
+  // Under a finger the thumb moves by itself; a rounded price would pull it back at each step.
+  const [heldAt, setHeldAt] = useState(null);
   const { min, max } = offerRange(price);
   const step = (direction) => onChange(nextOffer(offer, price, direction));
   if (min >= max) return null;
@@ -52,20 +80,11 @@ export const PriceSlider = memo(function PriceSlider({
         style={styles.rail}
       >
         <View style={styles.middle} />
-        <Slider
-          value={offer}
-          minimumValue={min}
-          maximumValue={max}
-          trackClickable={false}
-          thumbTouchSize={GRIP}
-          renderThumbComponent={() => THUMB}
-          trackStyle={styles.track}
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor={colors.onPlumMuted}
-          containerStyle={styles.slider}
-          onSlidingStart={() => setSliding?.(true)}
-          onValueChange={([amount]) => onChange(nearestOffer(amount, price))}
-          onSlidingComplete={() => setSliding?.(false)}
+        <Track
+          price={price}
+          value={heldAt ?? offer}
+          onHold={setHeldAt}
+          onChange={onChange}
         />
       </View>
       <IconButton label="Raise the price" icon="plus" onPress={() => step(1)} />
