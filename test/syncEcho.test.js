@@ -49,3 +49,11 @@ test("a device that is behind still pulls what came before its own push", async 
   assert.ok(await echoOfPush(phone));
   assert.equal((await phone.shows(unit)).currentRent, 800);
 });
+
+test("a device that is up to date does not pull back what it has pushed", async (t) => {
+  const { phone, property } = await twoDevices(transport);
+  const storePulled = t.mock.method(phone.records, "storePulled");
+  await phone.save(...newUnits(600, property));
+  await syncAll(phone);
+  assert.equal(storePulled.mock.callCount(), 0);
+});

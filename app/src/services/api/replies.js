@@ -30,6 +30,7 @@ export const REPLIES = {
       }),
     ),
     mark,
+    echo: z.object({ since: z.string(), nextSince: z.string() }).optional(),
   }),
   pull: z.object({
     records: z.array(z.custom(isRecord)),
