@@ -7,7 +7,8 @@ const isRejectedToken = (error) =>
 
 /**
  * Gives `call(request, schema)`, which sends the bearer token and refreshes it once on a 401.
- * A third argument is another transport for that request. `credentials` is `{ tokens(), renewed(tokens), expired() }`.
+ * A third argument is another transport for that request. `credentials` is
+ * `{ tokens(), renewed(tokens), expired() }`.
  */
 export function createSignedCalls({ transport, credentials }) {
   let refreshing = null;
@@ -23,29 +24,31 @@ export function createSignedCalls({ transport, credentials }) {
     await credentials.renewed({ token, refreshToken });
   }
 
-  // Calls that fail together, or with a token that is already replaced, share one refresh.
-  async function replaceToken(rejected) {
-    if (credentials.tokens().token !== rejected) return;
-    refreshing ??= refresh().finally(() => (refreshing = null));
-    await refreshing;
-  }
-
-  return async function call(request, schema, via = transport) {
-    const send = async (token) => {
-      const headers = { ...request.headers, authorization: `Bearer ${token}` };
-      return readReply(await via({ ...request, headers }), schema);
-    };
-
+  async function sendRefreshingOnce(send) {
     const { token } = credentials.tokens();
     try {
       return await send(token);
     } catch (error) {
       if (!isRejectedToken(error)) throw error;
     }
+    // Another call has replaced the token. After a long suspension that one has expired too.
+    if (credentials.tokens().token !== token) return sendRefreshingOnce(send);
 
+    // Calls that fail together share one refresh.
+    refreshing ??= refresh().finally(() => (refreshing = null));
+    await refreshing;
+    return send(credentials.tokens().token);
+  }
+
+  return async function call(request, schema, via = transport) {
     try {
-      await replaceToken(token);
-      return await send(credentials.tokens().token);
+      return await sendRefreshingOnce(async (token) => {
+        const headers = {
+          ...request.headers,
+          authorization: `Bearer ${token}`,
+        };
+        return readReply(await via({ ...request, headers }), schema);
+      });
     } catch (error) {
       if (!isRejectedToken(error)) throw error;
       credentials.expired();
