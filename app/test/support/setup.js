@@ -1,9 +1,5 @@
 // Stand-ins for what is native. The app's own code, `services/device` included, runs as it is.
 import { configure } from "@testing-library/react-native";
-import "./mockCalculation";
-import "./mockContacts";
-import "./mockViewing";
-import "./mockUploads";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -21,12 +17,36 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-IE", regionCode: "DE" }],
 }));
 
+jest.mock("@react-native-community/datetimepicker", () =>
+  require("./phone/datePicker"),
+);
+jest.mock("expo-av", () => require("./phone/audio"));
+jest.mock("expo-background-fetch", () => require("./phone/backgroundFetch"));
+jest.mock("expo-camera", () => require("./phone/camera"));
+jest.mock("expo-crypto", () => require("./phone/crypto"));
+jest.mock("expo-file-system", () => require("./phone/fileSystem"));
+jest.mock("expo-file-system/legacy", () => require("./phone/fileSystem"));
+jest.mock("expo-image-manipulator", () => require("./phone/imageManipulator"));
+jest.mock("expo-image-picker", () => require("./phone/picker"));
+jest.mock("expo-keep-awake", () => require("./phone/keepAwake"));
+jest.mock("expo-location", () => require("./phone/location").expoLocation);
+jest.mock("expo-mail-composer", () => require("./phone/mail"));
+jest.mock("expo-media-library", () => require("./phone/gallery"));
 jest.mock("expo-network", () => require("./phone/network"));
 jest.mock("expo-sqlite", () => require("./phone/sqlite"));
+jest.mock("expo-task-manager", () => require("./phone/backgroundFetch"));
 
 jest.mock("../../src/services/api/httpTransport", () => require("./backend"));
 jest.mock("../../src/services/device/defaultServer", () => ({
   defaultServerUrl: "https://crm.invalid",
 }));
+
+// Jest has no dynamic import without a flag, so the charts load through `require`.
+jest.mock("../../src/components/Calculation/loadCharts", () => ({
+  loadCharts: async () => require("../../src/components/Calculation/charts"),
+}));
+
+// Loaded here, so that its hooks are in place even if a test is the first to import it.
+require("./phone/disk");
 
 configure({ asyncUtilTimeout: 10_000 });
