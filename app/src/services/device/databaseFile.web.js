@@ -36,7 +36,10 @@ export async function openDatabaseFile(name) {
   await claimForThisTab();
   // Asks the browser not to evict unsent work when the disk runs low.
   navigator.storage.persist();
-  return openDatabaseAsync(`${name}.db`);
+  const connection = await openDatabaseAsync(`${name}.db`);
+  // In a private window each write of a page is a call to another process, so pages are large.
+  await connection.execAsync("PRAGMA page_size = 32768");
+  return connection;
 }
 
 export async function deleteDatabaseFile(name) {

@@ -12,6 +12,8 @@ export const MIGRATIONS = [
     PRIMARY KEY (entity, id)
   );
   CREATE INDEX records_by_parent ON records (entity, parentId);
+  CREATE INDEX records_by_contact ON records (entity, fields ->> '$.contactId')
+    WHERE fields ->> '$.contactId' IS NOT NULL;
 
   CREATE TABLE outbox (
     position INTEGER PRIMARY KEY AUTOINCREMENT,
