@@ -94,7 +94,7 @@ const paperSettings = { icon: Icon };
 
 function Session({ navigationRef }) {
   const dispatch = useDispatch();
-  const { status, problem } = useSelector(selectSession);
+  const { status, problem, user, inDemo } = useSelector(selectSession);
   const hasWorkspace = useSelector(selectHasWorkspace);
 
   useEffect(() => dispatch(startApp()), [dispatch]);
@@ -103,8 +103,9 @@ function Session({ navigationRef }) {
   }, [status]);
 
   if (status !== "ready") return <Welcome.Opening problem={problem} />;
+  // The key gives each account a navigator of its own, which starts on the Board.
   return (
-    <ConfirmProvider>
+    <ConfirmProvider key={user?.id ?? inDemo}>
       <Navigation
         ref={navigationRef}
         theme={navigationTheme}

@@ -51,7 +51,6 @@ test("check 12: registering, once confirmed, clears the sandbox and the board is
   await submitLogin("Create account");
   await agree("Clear and register");
 
-  await openTab("Board");
   expect(await screen.findByText(EMPTY_BOARD)).toBeOnTheScreen();
   expect(databaseFiles.has("demo.db")).toBe(false);
   expect(urisUnder(documents())).toEqual([]);

@@ -1,4 +1,7 @@
-import { v5 as uuidFromName } from "uuid";
+import { v5 as uuidFromName, v7 as timeOrderedUuid } from "uuid";
+
+/** Ordered by time, so that records made together lie together in every index. */
+export const newId = () => timeOrderedUuid();
 
 // Part of the stored format: changing it would duplicate answers and links.
 const NAMESPACE = "6f1c1f0e-5b0a-4c56-9a43-0d2f4f8f7a11";

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
+import { newId } from "../../core/src/index.js";
 
 const creating = (entity, defaults) => (fields) => ({
   entity,
-  id: randomUUID(),
+  id: newId(),
   fields: { ...defaults, ...fields },
 });
 

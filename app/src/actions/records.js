@@ -1,4 +1,4 @@
-import { v4 as newId } from "uuid";
+import { newId } from "@acquisition-crm/core";
 import { problemShown } from "../reducers/notice";
 import {
   fieldsTyped,
@@ -26,17 +26,27 @@ export const saveEdits = (...edits) =>
 export const deleteRecord = (entity, id) =>
   saveEdits({ entity, id, fields: { deleted: true } });
 
+const beingWritten = new Set();
+
 /**
  * For a keystroke: shows the edit at once and writes it behind. `fields` must be valid and name
- * the record's parent. What a failed write held goes out again with the next keystroke.
+ * the record's parent. Keystrokes that come during a write share the next one, so a slow disk is
+ * never more than one write behind. What a failed write held goes out with the next keystroke.
  */
 export const saveWhileTyping = (edit) => async (dispatch, getState) => {
+  const { entity, id } = edit;
+  const key = `${entity}/${id}`;
+  const unsaved = () => selectUnsaved(getState(), entity, id);
   dispatch(fieldsTyped(edit));
-  const unsaved = {
-    ...edit,
-    fields: selectUnsaved(getState(), edit.entity, edit.id),
-  };
-  if (await dispatch(saveEdits(unsaved))) dispatch(typingSaved(unsaved));
+  if (beingWritten.has(key)) return;
+
+  beingWritten.add(key);
+  for (let fields; unsaved() && unsaved() !== fields;) {
+    fields = unsaved();
+    if (await dispatch(saveEdits({ entity, id, fields })))
+      dispatch(typingSaved({ entity, id, fields }));
+  }
+  beingWritten.delete(key);
 };
 
 /** Brings stored records into the store, such as `("Media", { viewingId })`. */

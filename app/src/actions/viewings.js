@@ -1,5 +1,4 @@
-import { answerId, describeViewing } from "@acquisition-crm/core";
-import { v4 as newId } from "uuid";
+import { answerId, describeViewing, newId } from "@acquisition-crm/core";
 import { selectProperty } from "../reducers/deals";
 import { selectById } from "../reducers/records";
 import { selectRecording, selectViewing } from "../reducers/viewings";

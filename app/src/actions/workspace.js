@@ -1,6 +1,7 @@
 import { ENTITIES } from "@acquisition-crm/core";
 import { recordsStored } from "../reducers/records";
 import { syncStatusChanged } from "../reducers/sync";
+import { recoverPickedPhotos } from "./photos";
 import { locateWaitingAddresses } from "./places";
 import { loadRecords } from "./records";
 import { showUploads } from "./uploads";
@@ -21,4 +22,5 @@ export const showWorkspace = (workspace) => async (dispatch) => {
   await Promise.all(entities.map((entity) => dispatch(loadRecords(entity))));
   await dispatch(showUploads(workspace));
   workspace.catchUp();
+  dispatch(recoverPickedPhotos());
 };

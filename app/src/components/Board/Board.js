@@ -60,7 +60,7 @@ export function Board() {
         <ScrollView
           ref={scroller}
           horizontal
-          tabIndex={0}
+          tabIndex={Platform.select({ web: 0 })}
           snapToInterval={columnWidth}
           decelerationRate="fast"
           disableIntervalMomentum

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -21,6 +21,8 @@ export function Page({ header, footer, children }) {
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + space.xxl}
         keyboardShouldPersistTaps="handled"
+        // So that a browser's arrow keys can scroll a page that has no control.
+        tabIndex={Platform.select({ web: 0 })}
         contentContainerStyle={[
           styles.content,
           !footer && { paddingBottom: inset + space.l },

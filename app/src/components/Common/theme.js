@@ -99,7 +99,8 @@ export const headerOptions = {
 export const tabOptions = {
   tabBarInactiveTintColor: colors.muted,
   tabBarLabelPosition: "below-icon",
-  tabBarLabelStyle: { fontFamily: "System", fontSize: 11 },
+  tabBarLabelStyle: { fontFamily: "System", fontSize: 10, lineHeight: 13 },
+  tabBarIconStyle: { height: 25 },
   tabBarHideOnKeyboard: true,
   tabBarBadgeStyle: { color: colors.text },
 };

@@ -1,8 +1,7 @@
-import { CONTACT_ROLES, contactProblems } from "@acquisition-crm/core";
+import { CONTACT_ROLES, contactProblems, newId } from "@acquisition-crm/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { v4 as newId } from "uuid";
 import { saveContact } from "../../actions/contacts";
 import { selectContact } from "../../reducers/contacts";
 import { Button } from "../Common/Button";

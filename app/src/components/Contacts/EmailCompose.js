@@ -1,10 +1,9 @@
-import { mailProblems } from "@acquisition-crm/core";
+import { mailProblems, newId } from "@acquisition-crm/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import { v4 as newId } from "uuid";
 import { sendMail } from "../../actions/contacts";
 import { selectContacts } from "../../reducers/contacts";
 import { Button } from "../Common/Button";

@@ -11,11 +11,8 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Text, View } from "react-native";
-import { useDispatch } from "react-redux";
-import { deleteRecord } from "../../actions/records";
 import { ActionRow } from "../Common/ActionRow";
-import { Button } from "../Common/Button";
-import { useConfirm } from "../Common/ConfirmProvider";
+import { DeleteButton } from "../Common/DeleteButton";
 import { format } from "../Common/format";
 import { Page } from "../Common/Page";
 import { Section } from "../Common/Section";
@@ -28,9 +25,7 @@ import { StaticMap } from "./StaticMap";
 import { useMapLinks } from "./useMapLinks";
 
 export function Overview() {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const [moving, setMoving] = useState(false);
 
   const deal = useDeal();
@@ -40,18 +35,6 @@ export function Overview() {
   const links = useMapLinks(position);
   const figures = calculate(deal, "current");
   const money = (value) => format.money(value, currencyOf(country));
-
-  async function remove() {
-    const agreed = await confirm({
-      title: "Delete this property?",
-      message: `${property.title} is deleted on all your devices, with its units, viewings, photos and voice notes. Contacts are kept.`,
-      action: "Delete",
-      destructive: true,
-    });
-    if (!agreed) return;
-    navigation.popToTop();
-    dispatch(deleteRecord("Property", propertyId));
-  }
 
   return (
     <Page>
@@ -115,11 +98,11 @@ export function Overview() {
         <ValueRow label="Year built" value={property.yearBuilt ?? NO_FIGURE} />
         <ValueRow label="Plot area" value={format.area(property.plotArea)} />
       </Section>
-      <Button
-        mode="text"
-        destructive
-        label="Delete property"
-        onPress={remove}
+      <DeleteButton
+        entity="Property"
+        id={propertyId}
+        message={`${property.title} is deleted on all your devices, with its units, viewings, photos and voice notes. Contacts are kept.`}
+        onDeleted={() => navigation.popToTop()}
       />
       {moving && (
         <StageSheet propertyId={propertyId} onClose={() => setMoving(false)} />

@@ -1,9 +1,13 @@
-import { COUNTRIES, currencyOf, validateFields } from "@acquisition-crm/core";
+import {
+  COUNTRIES,
+  currencyOf,
+  newId,
+  validateFields,
+} from "@acquisition-crm/core";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useDispatch, useSelector } from "react-redux";
-import { v4 as newId } from "uuid";
 import { saveProperty } from "../../actions/properties";
 import { selectProperty } from "../../reducers/deals";
 import { Button } from "../Common/Button";

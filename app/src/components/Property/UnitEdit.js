@@ -2,6 +2,7 @@ import {
   UNIT_TYPES,
   calculate,
   currencyOf,
+  newId,
   nextUnitLabel,
   validateFields,
 } from "@acquisition-crm/core";
@@ -10,12 +11,11 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import { v4 as newId } from "uuid";
-import { deleteRecord, saveEdits } from "../../actions/records";
+import { saveEdits } from "../../actions/records";
 import { selectDeal } from "../../reducers/deals";
 import { Button } from "../Common/Button";
 import { Choices } from "../Common/Choices";
-import { useConfirm } from "../Common/ConfirmProvider";
+import { DeleteButton } from "../Common/DeleteButton";
 import { FieldPair } from "../Common/FieldPair";
 import { FormField } from "../Common/FormField";
 import { fromTexts, valuesOf } from "../Common/formValues";
@@ -58,7 +58,6 @@ function FiguresWithDraft({ form, deal, unit }) {
 function UnitForm({ deal, unit }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { property, units } = deal;
   const currency = currencyOf(property.country);
   const [id, setId] = useState(unit?.id ?? newId);
@@ -90,20 +89,6 @@ function UnitForm({ deal, unit }) {
       "area",
     );
   });
-
-  async function remove() {
-    const message = `${unit.label} and its rent leave this property's figures.`;
-    if (
-      !(await confirm({
-        title: "Delete this unit?",
-        message,
-        action: "Delete",
-        destructive: true,
-      }))
-    )
-      return;
-    if (await dispatch(deleteRecord("Unit", id))) navigation.goBack();
-  }
 
   return (
     <Page
@@ -171,7 +156,12 @@ function UnitForm({ deal, unit }) {
         />
       </Section>
       {unit && (
-        <Button mode="text" destructive label="Delete unit" onPress={remove} />
+        <DeleteButton
+          entity="Unit"
+          id={id}
+          message={`${unit.label} and its rent leave this property's figures.`}
+          onDeleted={() => navigation.goBack()}
+        />
       )}
     </Page>
   );

@@ -1,12 +1,12 @@
 import {
   calendarDateOf,
   formatAddress,
+  newId,
   taskProblems,
 } from "@acquisition-crm/core";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { v4 as newId } from "uuid";
 import { saveEdits } from "../../actions/records";
 import {
   selectContacts,

@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import { selectRecording } from "../../reducers/viewings";
 import { Icon } from "../Common/Icon";
 import { RADIUS, colors, layout, space, text } from "../Common/theme";
-import { clockTime } from "./clockTime";
+import { clockTime } from "../Common/clockTime";
 
 /** Shows while the microphone is on, with the question that the note belongs to. */
 export function RecordingTime() {

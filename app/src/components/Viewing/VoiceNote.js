@@ -5,7 +5,7 @@ import { selectPlayedMs, selectRecording } from "../../reducers/viewings";
 import { IconButton } from "../Common/IconButton";
 import { TOUCH_SIZE, colors, layout, space, text } from "../Common/theme";
 import { useMediaUri } from "../Common/useMediaUri";
-import { clockTime } from "./clockTime";
+import { clockTime } from "../Common/clockTime";
 import { Transcript } from "./Transcript";
 import { useDeleteMedia } from "./useDeleteMedia";
 

@@ -3,7 +3,6 @@ import { tabNamed } from "../Common/Icon";
 import { UploadBadge } from "../Common/UploadBadge";
 import { Camera } from "./Camera";
 import { Photo } from "./Photo";
-import { usePickedPhotos } from "./usePickedPhotos";
 import { Viewing } from "./Viewing";
 import { Viewings } from "./Viewings";
 
@@ -20,7 +19,6 @@ export const propertyTabs = {
 export const screens = {
   Viewing: {
     screen: Viewing,
-    if: usePickedPhotos,
     linking: "viewings/:propertyId/:viewingId",
     options: { title: "Viewing", headerRight },
   },

@@ -1,8 +1,8 @@
 // One account's photos and recordings, in the documents folder, which the system never empties.
+import { newId } from "@acquisition-crm/core";
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
 import { File } from "expo-file-system";
 import * as FileSystem from "expo-file-system/legacy";
-import { v4 as newId } from "uuid";
 import { toHex } from "../uploads/toHex";
 import { encodeJpegs } from "./photoEncoder";
 

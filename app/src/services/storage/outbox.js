@@ -1,6 +1,6 @@
 // The SyncOps that wait for the server: at most one for each record. An op always carries its
 // whole record, so the payload is read from the records table when the op is sent.
-import { v4 as newId } from "uuid";
+import { newId } from "@acquisition-crm/core";
 import { RECORD_JSON, selectJson } from "./recordTable.js";
 
 const WITH_RECORDS = `outbox CROSS JOIN records ON records.entity = outbox.entity AND records.id = recordId`;

@@ -1,5 +1,4 @@
-import { validateRecord } from "@acquisition-crm/core";
-import { v4 as newId } from "uuid";
+import { newId, validateRecord } from "@acquisition-crm/core";
 import { captureName, readCaptureName } from "./names.js";
 import { insertRow, selectRow } from "./table.js";
 
