@@ -1,7 +1,6 @@
 // The queue through the screens, and through the phones' own file, encoding and upload code.
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import * as imagePicker from "expo-image-picker";
-import { AppState } from "react-native";
 import {
   describePhoto,
   photoWithPosition,
@@ -23,6 +22,7 @@ import {
   syncNow,
 } from "./support/app";
 import { backend } from "./support/backend";
+import { setAppState } from "./support/phone/appState";
 import { registered, wakeInBackground } from "./support/phone/backgroundFetch";
 import { somePhoto } from "./support/phone/camera";
 import {
@@ -209,7 +209,6 @@ test("on a full disk the person is told that the photo was not saved", async () 
 });
 
 test("coming to the foreground tries a waiting upload at once", async () => {
-  AppState.addEventListener.mockClear();
   await inViewing();
   backend.failure = 500;
   await takePhotos(1);
@@ -217,10 +216,7 @@ test("coming to the foreground tries a waiting upload at once", async () => {
   await badge("1 upload pending");
 
   backend.failure = null;
-  await act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls)
-      if (event === "change") listener("active");
-  });
+  await act(async () => setAppState("active"));
   await badge("No uploads pending");
 });
 

@@ -1,7 +1,6 @@
 import { LIMITS } from "@acquisition-crm/core";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import * as Linking from "expo-linking";
-import { AppState } from "react-native";
 import {
   agree,
   boardIsOpen,
@@ -13,6 +12,7 @@ import {
   syncNow,
 } from "./support/app";
 import { backend } from "./support/backend";
+import { setAppState } from "./support/phone/appState";
 import { RECORDED, audio } from "./support/phone/audio";
 import { awakeFor } from "./support/phone/keepAwake";
 import { setNetwork } from "./support/phone/network";
@@ -66,18 +66,33 @@ test("a call interrupts a recording at 8 s, and those 8 s are saved and queued",
   expect(screen.getByLabelText("1 upload pending")).toBeOnTheScreen();
 });
 
+test("the first recording starts once the permission prompt has gone", async () => {
+  setAppState("inactive");
+  await press("Record");
+  await act(async () => setAppState("active"));
+  await screen.findByRole("button", { name: "Stop" });
+  await act(async () => audio.recording.reach(2000));
+  await press("Stop");
+  await expectSavedNote(2000);
+});
+
+test("a microphone that is in use says so, and leaves playback on the speaker", async () => {
+  audio.isBusy = true;
+  await press("Record");
+  await screen.findByText(/^The recording did not start/);
+  expect(audio.mode.allowsRecordingIOS).toBe(false);
+});
+
 test("going to the background saves the recording", async () => {
-  AppState.addEventListener.mockClear();
   await recordFor(3000);
-  await act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls)
-      listener("background");
-  });
+  await act(async () => setAppState("background"));
   await screen.findByText(INTERRUPTED);
   await expectSavedNote(3000);
 });
 
 test("a recording goes on through other steps and the camera, and stays with its question", async () => {
+  // The camera's first use has a prompt, which interrupts.
+  await takePhotos(1);
   await recordFor(1000);
   await goToStep("Cellar");
   await takePhotos(1);

@@ -5,6 +5,12 @@ import { StyleSheet } from "react-native";
 // The upload queue turns and re-encodes each photo, so Android need not do it before the next.
 const PICTURE = { quality: 0.9, skipProcessing: true };
 
+// Android sends the app to the background for any request, which would end a running voice note.
+async function mayUseCamera() {
+  if ((await Camera.getCameraPermissionsAsync()).granted) return true;
+  return (await Camera.requestCameraPermissionsAsync()).granted;
+}
+
 /**
  * The back camera, which asks for its permission when it mounts. `onStatus` gets "ready",
  * "denied" or "unavailable", and must not change. `ref.capture()` gives a cache file's URI.
@@ -14,8 +20,8 @@ export function CameraPreview({ ref, light, onStatus }) {
   const [allowed, setAllowed] = useState(false);
 
   useEffect(() => {
-    Camera.requestCameraPermissionsAsync().then(
-      ({ granted }) => (granted ? setAllowed(true) : onStatus("denied")),
+    mayUseCamera().then(
+      (granted) => (granted ? setAllowed(true) : onStatus("denied")),
       () => onStatus("unavailable"),
     );
   }, [onStatus]);

@@ -4,7 +4,14 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { useEffect } from "react";
-import { BackHandler, Platform, StyleSheet, Text, View } from "react-native";
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  Text,
+  View,
+} from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDispatch, useSelector } from "react-redux";
@@ -39,6 +46,9 @@ export function StageSheet({ propertyId, onMoved, onClose, children }) {
   const dispatch = useDispatch();
   const property = useSelector((state) => selectProperty(state, propertyId));
   const { top, bottom } = useSafeAreaInsets();
+
+  // After a search on the Board, the keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (Platform.OS !== "android") return;

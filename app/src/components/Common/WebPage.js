@@ -1,5 +1,7 @@
+import { StyleSheet, View } from "react-native";
 import { WebView } from "react-native-webview";
 import { EmptyState } from "./EmptyState";
+import { colors } from "./theme";
 
 // `geolocationEnabled` exists on Android only. On iOS a page could use the app's own permission.
 const WITHOUT_GEOLOCATION = "delete Navigator.prototype.geolocation; true;";
@@ -15,12 +17,19 @@ export function WebPage({ name, url }) {
       mediaCapturePermissionGrantType="deny"
       startInLoadingState
       renderError={() => (
-        <EmptyState
-          icon="wifi-off"
-          title={`The ${name} could not be loaded`}
-          hint="Check the connection and open it again."
-        />
+        <View style={styles.cover}>
+          <EmptyState
+            icon="wifi-off"
+            title={`The ${name} could not be loaded`}
+            hint="Check the connection and open it again."
+          />
+        </View>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The failed page stays in place, with Android's own error text in it.
+  cover: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.ground },
+});

@@ -7,3 +7,13 @@ export function watchForeground(listener) {
   });
   return () => subscription.remove();
 }
+
+/** Resolves once a system prompt has gone. iOS gives the answer while the app is still inactive. */
+export const promptClosed = () =>
+  new Promise((resolve) => {
+    if (AppState.currentState !== "inactive") return resolve();
+    const subscription = AppState.addEventListener("change", () => {
+      subscription.remove();
+      resolve();
+    });
+  });

@@ -11,8 +11,10 @@ export const pickPhotos = async () =>
     await launchImageLibraryAsync({
       mediaTypes: "images",
       allowsMultipleSelection: true,
-      // Leaves the files as they are; the upload queue re-encodes them once.
+      // No compression here; the upload queue re-encodes them.
       quality: 1,
+      // iOS then turns HEIC into JPEG. The encoder cannot draw a 10-bit HEIC, such as an HDR screenshot.
+      preferredAssetRepresentationMode: "compatible",
     }),
   );
 

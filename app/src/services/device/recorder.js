@@ -1,5 +1,6 @@
 import { Audio } from "expo-av";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { promptClosed } from "./foreground";
 
 const PROGRESS_MS = 250;
 const AWAKE_TAG = "recording";
@@ -15,17 +16,28 @@ function speechOptions() {
 const allowRecording = (allowsRecordingIOS) =>
   Audio.setAudioModeAsync({ allowsRecordingIOS, playsInSilentModeIOS: true });
 
+async function startRecording() {
+  // An inactive app gets no audio session.
+  await promptClosed();
+  await allowRecording(true);
+  try {
+    return (await Audio.Recording.createAsync(speechOptions())).recording;
+  } catch (error) {
+    allowRecording(false).catch(() => {});
+    throw error;
+  }
+}
+
 /**
  * Starts the microphone, or gives null when it is not allowed. The result's `stop()` gives
  * `{ uri, durationMs }`, and must also be called after `onInterrupted()`.
  */
 export async function openRecorder({ onProgress, onInterrupted }) {
   if (!(await Audio.requestPermissionsAsync()).granted) return null;
-  await allowRecording(true);
+  const recording = await startRecording();
 
   // Counted here, since iOS reports 0 once the recorder is paused or stopped.
   let durationMs = 0;
-  const { recording } = await Audio.Recording.createAsync(speechOptions());
   recording.setProgressUpdateInterval(PROGRESS_MS);
   recording.setOnRecordingStatusUpdate(({ isRecording, durationMillis }) => {
     // On a call, iOS pauses the recorder and never resumes it.

@@ -18,8 +18,9 @@ export const workspaceNameOf = ({ serverUrl, user }) =>
 export async function openDeviceWorkspace(name, client) {
   const files = openMediaFiles(name);
   const serverUrl = savedSession().account?.serverUrl;
+  const connection = await openDatabaseFile(name);
   const workspace = await openWorkspace({
-    connection: await openDatabaseFile(name),
+    connection,
     client,
     keyValues: AsyncStorage,
     clock: systemClock,
@@ -27,6 +28,10 @@ export async function openDeviceWorkspace(name, client) {
     fileTransport: createFileTransport({ serverUrl, files }),
     online: await isOnline(),
     demo: name === DEMO_WORKSPACE,
+  }).catch(async (error) => {
+    // Left open, it would be shared with the next try, and Android would close it under that one.
+    await connection.closeAsync().catch(() => {});
+    throw error;
   });
 
   const { sync, uploads } = workspace;

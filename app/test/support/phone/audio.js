@@ -1,15 +1,18 @@
 // expo-av. As on iOS, a recorder that is paused or stopped reports a duration of 0.
 import { readFileSync } from "node:fs";
+import { AppState } from "react-native";
+import "./appState";
 import { putInCache, readBytes } from "./disk";
 
 export const RECORDED = readFileSync("server/test/fixtures/tone.m4a");
 
-/** Tests set `granted`. `recording` and `sound` are the ones in use, or null. */
+/** Tests set `granted` and `isBusy`. `recording` and `sound` are the ones in use, or null. */
 export const audio = {};
 
 beforeEach(() =>
   Object.assign(audio, {
     granted: true,
+    isBusy: false,
     mode: {},
     recording: null,
     sound: null,
@@ -59,6 +62,9 @@ export const Audio = {
     async createAsync(options) {
       if (!audio.mode.allowsRecordingIOS)
         throw new Error("Recording not allowed on iOS.");
+      if (AppState.currentState !== "active")
+        throw new Error("This experience is currently in the background.");
+      if (audio.isBusy) throw new Error("Session activation failed.");
       if (audio.recording)
         throw new Error("Only one Recording object can be prepared.");
       audio.recording = startRecording(options);

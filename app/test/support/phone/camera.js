@@ -1,5 +1,7 @@
 // expo-camera. Like iOS, it refuses a shot while it takes another.
 import { createElement, useEffect, useImperativeHandle } from "react";
+import { Platform } from "react-native";
+import { setAppState } from "./appState";
 import { putInCache } from "./disk";
 
 /** Tests set `granted` and `expose`, which gives a shot's bytes; `shots` holds those so far. */
@@ -24,13 +26,25 @@ beforeEach(() => {
   exposing = false;
   Object.assign(camera, {
     granted: true,
+    wasAsked: false,
     shots: [],
     expose: () => somePhoto(camera.shots.length),
   });
 });
 
 export const Camera = {
-  requestCameraPermissionsAsync: async () => ({ granted: camera.granted }),
+  getCameraPermissionsAsync: async () => ({
+    granted: camera.granted && camera.wasAsked,
+  }),
+  async requestCameraPermissionsAsync() {
+    // Android pauses the app for each request, even for one that it answers unseen.
+    if (Platform.OS === "android") {
+      setAppState("background");
+      setAppState("active");
+    }
+    camera.wasAsked = true;
+    return { granted: camera.granted };
+  },
 };
 
 async function takePictureAsync() {

@@ -10,9 +10,10 @@ export function addNetworkStateListener(listener) {
 
 export const hasNetwork = () => isConnected;
 
-export function setNetwork(connected) {
+/** Android's event can carry the state from before the change: pass that as `reported`. */
+export function setNetwork(connected, reported = connected) {
   isConnected = connected;
-  for (const listener of listeners) listener({ isConnected });
+  for (const listener of listeners) listener({ isConnected: reported });
 }
 
 beforeEach(() => {

@@ -1,4 +1,5 @@
 // expo-image-picker.
+import { Platform } from "react-native";
 import { putInCache } from "./disk";
 
 /**
@@ -17,8 +18,16 @@ const resultOf = (photos) =>
         assets: photos.map((bytes) => ({ uri: putInCache(bytes) })),
       };
 
-export const launchImageLibraryAsync = async () =>
-  resultOf(await picker.pick());
+// Stands for the worst that iOS holds: a 10-bit HEIC, which the encoder cannot draw.
+const asStoredOnIos = () => Buffer.from("ftypheix");
+
+export async function launchImageLibraryAsync(options) {
+  const photos = await picker.pick();
+  const isConverted = options.preferredAssetRepresentationMode === "compatible";
+  return resultOf(
+    Platform.OS === "ios" && !isConverted ? photos.map(asStoredOnIos) : photos,
+  );
+}
 
 export async function getPendingResultAsync() {
   const { pending } = picker;

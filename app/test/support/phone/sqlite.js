@@ -3,7 +3,12 @@ import { openSqliteConnection } from "../../../../test/support/sqliteConnection"
 /** By name. Each stays in memory when it is closed, as a file would. */
 export const databaseFiles = new Map();
 
+const openNames = new Set();
+
 export async function openDatabaseAsync(name) {
+  // Android shares one connection between the two, and closes it when either is collected.
+  if (openNames.has(name)) throw new Error(`Database '${name}' is open twice`);
+  openNames.add(name);
   if (!databaseFiles.has(name)) databaseFiles.set(name, openSqliteConnection());
   let open = true;
   const whileOpen =
@@ -18,13 +23,20 @@ export async function openDatabaseAsync(name) {
     runAsync: whileOpen("runAsync"),
     getAllAsync: whileOpen("getAllAsync"),
     getFirstAsync: whileOpen("getFirstAsync"),
-    closeAsync: async () => void (open = false),
+    async closeAsync() {
+      if (open) openNames.delete(name);
+      open = false;
+    },
   };
 }
 
 export async function deleteDatabaseAsync(name) {
+  if (openNames.has(name)) throw new Error(`Database '${name}' is open`);
   if (!databaseFiles.delete(name))
     throw new Error(`Database '${name}' not found`);
 }
 
-beforeEach(() => databaseFiles.clear());
+beforeEach(() => {
+  databaseFiles.clear();
+  openNames.clear();
+});

@@ -1,0 +1,44 @@
+// What only the phones do, and no other feature's tests reach.
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
+import { newProperty } from "../../test/support/edits";
+import { watchConnectivity } from "../src/services/device/connectivity";
+import {
+  boardIsOpen,
+  fillIn,
+  launchDemo,
+  press,
+  relaunch,
+  seed,
+} from "./support/app";
+import { setNetwork } from "./support/phone/network";
+import { databaseFiles } from "./support/phone/sqlite";
+
+beforeEach(launchDemo);
+
+test("data that did not open on a full disk opens at the next try", async () => {
+  jest
+    .spyOn(databaseFiles.get("demo.db"), "execAsync")
+    .mockRejectedValueOnce(new Error("database or disk is full"));
+  await relaunch();
+  await screen.findByText("database or disk is full");
+  await press("Try again");
+  expect(await boardIsOpen()).toBeOnTheScreen();
+});
+
+test("the stage sheet puts the search's keyboard away", async () => {
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await seed(newProperty());
+  await fillIn({ "Search properties": "linden" });
+  expect(dismiss).not.toHaveBeenCalled();
+  await press("Move to…");
+  expect(dismiss).toHaveBeenCalled();
+});
+
+test("a lost network that Android announces as still there is noticed", async () => {
+  const heard = [];
+  const unwatch = watchConnectivity((online) => heard.push(online));
+  await act(async () => setNetwork(false, true));
+  await waitFor(() => expect(heard).toEqual([true, false]));
+  unwatch();
+});
