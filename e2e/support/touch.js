@@ -23,3 +23,24 @@ export async function dragFinger(page, from, to, { holdMs = 0, midway } = {}) {
   await touch("touchEnd");
   await devTools.detach();
 }
+
+const BETWEEN_TAPS_MS = 200;
+
+/** Two clicks on one spot. The screen changes in between, and their stamps hold on a slow machine. */
+export async function doubleTap(locator) {
+  const page = locator.page();
+  await locator.hover();
+  const spot = await centreOf(locator);
+  const devTools = await page.context().newCDPSession(page);
+  const start = Date.now();
+
+  for (const clickCount of [1, 2]) {
+    const timestamp = (start + (clickCount - 1) * BETWEEN_TAPS_MS) / 1000;
+    for (const type of ["mousePressed", "mouseReleased"]) {
+      const click = { type, button: "left", clickCount, timestamp, ...spot };
+      await devTools.send("Input.dispatchMouseEvent", click);
+    }
+    await page.waitForTimeout(BETWEEN_TAPS_MS);
+  }
+  await devTools.detach();
+}

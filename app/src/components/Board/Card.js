@@ -7,6 +7,7 @@ import { useSelector } from "react-redux";
 import { selectDeal } from "../../reducers/deals";
 import { format } from "../Common/format";
 import { IconButton } from "../Common/IconButton";
+import { singleTap } from "../Common/singleTap";
 import { RADIUS, TOUCH_SIZE, layout, space, text } from "../Common/theme";
 import { FactorGauge } from "./FactorGauge";
 import { holdScrolling } from "./holdScrolling";
@@ -30,7 +31,9 @@ export const Card = memo(function Card({ propertyId, onMove }) {
         aria-label={[title, city, price, `factor ${format.factor(factor)}`]
           .filter(Boolean)
           .join(", ")}
-        onPress={() => navigation.navigate("Property", { propertyId })}
+        onPress={singleTap(() =>
+          navigation.navigate("Property", { propertyId }),
+        )}
         delayLongPress={LONG_PRESS_MS}
         onLongPress={() => {
           holdScrolling();
@@ -54,7 +57,7 @@ export const Card = memo(function Card({ propertyId, onMove }) {
       <IconButton
         label="Move to…"
         icon="swap-horizontal"
-        onPress={() => onMove(propertyId)}
+        onPress={singleTap(() => onMove(propertyId))}
         style={styles.move}
       />
     </View>

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Icon } from "./Icon";
+import { singleTap } from "./singleTap";
 import { RADIUS, colors, layout, space } from "./theme";
 
 /** A row of equal outlined buttons. Each action is `{ label, icon, onPress, disabled }`. */
@@ -12,7 +13,7 @@ export function ActionRow({ actions }) {
           role="button"
           aria-label={label}
           disabled={disabled}
-          onPress={onPress}
+          onPress={singleTap(onPress)}
           style={({ pressed }) => [
             styles.action,
             pressed && layout.pressed,

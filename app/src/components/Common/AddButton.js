@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
+import { singleTap } from "./singleTap";
 import { space } from "./theme";
 
 /** The room that a list leaves at its end, so that the button covers no row. */
@@ -11,7 +12,7 @@ export function AddButton({ label, onPress }) {
     <FAB
       icon="plus"
       accessibilityLabel={label}
-      onPress={onPress}
+      onPress={singleTap(onPress)}
       style={styles.button}
     />
   );

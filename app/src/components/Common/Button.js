@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Button as PaperButton } from "react-native-paper";
+import { singleTap } from "./singleTap";
 import { RADIUS, TOUCH_SIZE, colors, space } from "./theme";
 
 /** `mode` is "contained" for a screen's main action, "outlined" or "text". */
@@ -8,6 +9,7 @@ export function Button({
   mode = "outlined",
   destructive,
   style,
+  onPress,
   ...props
 }) {
   return (
@@ -18,6 +20,7 @@ export function Button({
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={[styles.label, !props.icon && styles.narrowLabel]}
+      onPress={singleTap(onPress)}
       maxFontSizeMultiplier={1.4}
       {...props}
     >

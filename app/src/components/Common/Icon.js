@@ -1,4 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { TabButton } from "./TabButton";
 import { colors } from "./theme";
 
 /** Decoration: the control around it carries the name. */
@@ -12,6 +13,7 @@ export function Icon({ name, size = 24, color = colors.muted }) {
 export const tabNamed = (title, icon) => ({
   title,
   tabBarAccessibilityLabel: title,
+  tabBarButton: (props) => <TabButton {...props} />,
   tabBarIcon: ({ color, size }) => (
     <Icon name={icon} color={color} size={size} />
   ),

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, Text, View } from "react-native";
+import { singleTap } from "./singleTap";
 import { TOUCH_SIZE, colors, layout, space, text } from "./theme";
 
 /**
@@ -36,7 +37,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
-          onPress={onPress}
+          onPress={singleTap(onPress)}
           style={({ pressed }) => [styles.main, pressed && layout.pressed]}
           {...props}
         >

@@ -9,7 +9,8 @@ import { useLeaveGuard } from "./useLeaveGuard";
  */
 export function useEditForm({ initial, numbers = {}, validate }) {
   const opened = useRef(toTexts(initial, numbers));
-  const saving = useRef(false);
+  // Stays set after a save, while the form slides away and can still be tapped.
+  const submitted = useRef(false);
   const form = useForm({
     defaultValues: opened.current,
     mode: "onTouched",
@@ -38,6 +39,7 @@ export function useEditForm({ initial, numbers = {}, validate }) {
       opened.current = toTexts(values, numbers);
       form.reset(opened.current, { keepFieldsRef: true });
       allowLeaving(false);
+      submitted.current = false;
     },
 
     /**
@@ -46,13 +48,10 @@ export function useEditForm({ initial, numbers = {}, validate }) {
      */
     submit: (save, then) =>
       form.handleSubmit(async (values) => {
-        if (saving.current) return;
-        saving.current = true;
-        const saved = await save({
-          values,
-          changes: changesIn(values),
-        }).finally(() => (saving.current = false));
-        if (!saved) return;
+        if (submitted.current) return;
+        submitted.current = true;
+        submitted.current = await save({ values, changes: changesIn(values) });
+        if (!submitted.current) return;
         allowLeaving();
         then(values);
       }),

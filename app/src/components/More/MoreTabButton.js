@@ -1,9 +1,9 @@
 import { counted } from "@acquisition-crm/core";
-import { PlatformPressable } from "@react-navigation/elements";
 import { Platform, StyleSheet } from "react-native";
 import { Badge } from "react-native-paper";
 import { useSelector } from "react-redux";
 import { selectPendingUploadCount } from "../../reducers/uploads";
+import { TabButton } from "../Common/TabButton";
 import { colors, space } from "../Common/theme";
 
 /** The More tab with its badge, which the navigator's static options could not keep up to date. */
@@ -17,14 +17,14 @@ export function MoreTabButton({ children, ...button }) {
   });
 
   return (
-    <PlatformPressable {...button} {...(name && spoken)}>
+    <TabButton {...button} {...(name && spoken)}>
       {children}
       {name && (
         <Badge role="img" aria-label={name} size={18} style={styles.badge}>
           {count}
         </Badge>
       )}
-    </PlatformPressable>
+    </TabButton>
   );
 }
 

@@ -9,6 +9,7 @@ import { selectProperty } from "../../reducers/deals";
 import { format } from "../Common/format";
 import { IconButton } from "../Common/IconButton";
 import { ListRow } from "../Common/ListRow";
+import { singleTap } from "../Common/singleTap";
 import { colors, layout, space } from "../Common/theme";
 
 export const TaskRow = memo(function TaskRow({ task }) {
@@ -35,7 +36,7 @@ export const TaskRow = memo(function TaskRow({ task }) {
         aria-checked={isDone}
         label={task.title}
         icon={isDone ? "check-circle" : "circle-outline"}
-        onPress={toggle}
+        onPress={singleTap(toggle)}
         style={styles.checkbox}
       />
       <View style={layout.fill}>

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet, Text, View } from "react-native";
+import { singleTap } from "../Common/singleTap";
 import { RADIUS, colors, layout, space, text } from "../Common/theme";
 
 const RATINGS = [1, 2, 3, 4, 5];
@@ -16,7 +17,9 @@ export function Rating({ value, low, high, onChange }) {
             role="radio"
             aria-label={`${rating} of 5${words[rating] ?? ""}`}
             aria-checked={rating === value}
-            onPress={() => onChange(rating === value ? null : rating)}
+            onPress={singleTap(() =>
+              onChange(rating === value ? null : rating),
+            )}
             style={({ pressed }) => [
               styles.button,
               pressed && layout.pressed,
