@@ -57,6 +57,22 @@ test("Move down reorders without a drag", async ({ page }) => {
   await expect(cardsIn(page, "New")).toHaveText([/Second/, /First/, /Third/]);
 });
 
+test("a search leads to a match in a column out of view", async ({ page }) => {
+  await button(card(page, "Second"), "Move to…").click();
+  await page.getByRole("radio", { name: "Rejected" }).click();
+  await expect(column(page, "Rejected")).toBeInViewport({ ratio: 0.99 });
+
+  await page.getByRole("searchbox").fill("third");
+  await expect(card(page, "Third")).toBeInViewport({ ratio: 0.99 });
+});
+
+test("a wide window shows whole columns, up to the last", async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 760 });
+  await press(page, "Rejected, 0");
+  for (const stage of ["Offer", "Acquired", "Rejected"])
+    await expect(column(page, stage)).toBeInViewport({ ratio: 0.99 });
+});
+
 test("search finds title and address, whatever the case and accents", async ({
   page,
 }) => {

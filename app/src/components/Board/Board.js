@@ -1,6 +1,12 @@
 import { STAGES } from "@acquisition-crm/core";
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useDeferredValue, useRef, useState } from "react";
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
 import {
   Platform,
   ScrollView,
@@ -21,8 +27,14 @@ import { MoveSheet } from "./MoveSheet";
 import { StageStrip } from "./StageStrip";
 
 const STAGE_KEYS = Object.keys(STAGES);
-const COLUMN_WIDTH = 346;
+const NARROWEST_COLUMN = 276;
 const PEEK = 44;
+
+const columnsAcross = (width) =>
+  Math.min(
+    STAGE_KEYS.length,
+    Math.max(1, Math.floor((width - PEEK) / NARROWEST_COLUMN)),
+  );
 
 export function Board() {
   const navigation = useNavigation();
@@ -30,15 +42,26 @@ export function Board() {
   const [query, setQuery] = useState("");
   const searched = useDeferredValue(query.trim());
   const columns = useSelector((state) => selectMatchingIds(state, searched));
-  const isEmpty = STAGE_KEYS.every((stage) => columns[stage].length === 0);
+  const filled = STAGE_KEYS.filter((stage) => columns[stage].length > 0);
 
   const { width } = useWindowDimensions();
-  const columnWidth = Math.min(COLUMN_WIDTH, width - PEEK);
+  const across = columnsAcross(width);
+  const columnWidth = (width - PEEK) / across;
   const scroller = useRef(null);
   const [leftmost, setLeftmost] = useState(0);
-  const lastInView = leftmost + Math.ceil(width / columnWidth) - 1;
+  const inView = STAGE_KEYS.slice(leftmost, leftmost + across);
   const showStage = (stage) =>
     scroller.current?.scrollTo({ x: STAGE_KEYS.indexOf(stage) * columnWidth });
+
+  // Opening and searching lead to the cards, or there would seem to be none.
+  const occasion = filled.length > 0 ? searched : null;
+  const lastOccasion = useRef(null);
+  useEffect(() => {
+    if (occasion === lastOccasion.current) return;
+    lastOccasion.current = occasion;
+    const showsCards = filled.some((stage) => inView.includes(stage));
+    if (filled.length > 0 && !showsCards) showStage(filled[0]);
+  });
 
   const [movingId, setMovingId] = useState(null);
   const closeSheet = useCallback(() => setMovingId(null), []);
@@ -51,11 +74,7 @@ export function Board() {
         onChangeText={setQuery}
         trailing={inDemo && <DemoMark />}
       />
-      <StageStrip
-        columns={columns}
-        current={STAGE_KEYS[leftmost]}
-        onChoose={showStage}
-      />
+      <StageStrip columns={columns} inView={inView} onChoose={showStage} />
       <View style={layout.fill}>
         <ScrollView
           ref={scroller}
@@ -84,12 +103,12 @@ export function Board() {
               stage={stage}
               ids={columns[stage]}
               width={columnWidth}
-              isNear={index >= leftmost - 1 && index <= lastInView}
+              isNear={index >= leftmost - 1 && index <= leftmost + across}
               onMove={setMovingId}
             />
           ))}
         </ScrollView>
-        {isEmpty && (
+        {filled.length === 0 && (
           <View style={[styles.hint, { width: columnWidth }]}>
             {searched ? (
               <EmptyState

@@ -1,12 +1,14 @@
 import { STAGES } from "@acquisition-crm/core";
 import { useEffect, useRef } from "react";
-import { Pressable, ScrollView, StyleSheet, Text } from "react-native";
-import { colors, space } from "../Common/theme";
+import { ScrollView, StyleSheet, Text } from "react-native";
+import { StripTab } from "../Common/StripTab";
+import { colors } from "../Common/theme";
 
 const LEAD_IN = 72;
 
-/** Every stage with its count, to jump between the columns. */
-export function StageStrip({ columns, current, onChoose }) {
+/** Every stage with its count, to jump between the columns. Those `inView` are marked. */
+export function StageStrip({ columns, inView, onChoose }) {
+  const [current] = inView;
   const scroller = useRef(null);
   const offsets = useRef({});
 
@@ -25,24 +27,18 @@ export function StageStrip({ columns, current, onChoose }) {
       style={styles.strip}
     >
       {Object.entries(STAGES).map(([stage, name]) => (
-        <Pressable
+        <StripTab
           key={stage}
           role="button"
           aria-label={`${name}, ${columns[stage].length}`}
+          marked={inView.includes(stage)}
           onPress={() => onChoose(stage)}
           onLayout={({ nativeEvent }) =>
             (offsets.current[stage] = nativeEvent.layout.x)
           }
-          style={({ pressed }) => [
-            styles.stage,
-            stage === current && styles.current,
-            pressed && styles.pressed,
-          ]}
         >
-          <Text style={[styles.name, stage === current && styles.currentName]}>
-            {name} <Text style={styles.count}>{columns[stage].length}</Text>
-          </Text>
-        </Pressable>
+          {name} <Text style={styles.count}>{columns[stage].length}</Text>
+        </StripTab>
       ))}
     </ScrollView>
   );
@@ -50,16 +46,5 @@ export function StageStrip({ columns, current, onChoose }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.plum },
-  stage: {
-    minHeight: 44,
-    justifyContent: "center",
-    paddingHorizontal: space.m,
-    borderBottomWidth: 3,
-    borderColor: colors.plum,
-  },
-  current: { borderColor: colors.onPlum },
-  pressed: { backgroundColor: colors.onPlumField },
-  name: { fontSize: 14, fontWeight: "500", color: colors.onPlumMuted },
-  currentName: { color: colors.onPlum },
   count: { fontWeight: "700", fontVariant: ["tabular-nums"] },
 });

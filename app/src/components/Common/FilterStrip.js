@@ -1,5 +1,6 @@
-import { Pressable, StyleSheet, Text, View } from "react-native";
-import { colors, layout, space } from "./theme";
+import { StyleSheet, View } from "react-native";
+import { StripTab } from "./StripTab";
+import { colors, layout } from "./theme";
 
 /** Continues a plum header with a list's filters. `options` maps each value to its label. */
 export function FilterStrip({ label, options, value, onChange }) {
@@ -7,21 +8,16 @@ export function FilterStrip({ label, options, value, onChange }) {
     <View style={styles.strip}>
       <View role="radiogroup" aria-label={label} style={styles.filters}>
         {Object.entries(options).map(([option, name]) => (
-          <Pressable
+          <StripTab
             key={option}
             role="radio"
             aria-checked={option === value}
+            marked={option === value}
             onPress={() => onChange(option)}
-            style={({ pressed }) => [
-              styles.filter,
-              option === value && styles.chosen,
-              pressed && { backgroundColor: colors.onPlumField },
-            ]}
+            style={styles.filter}
           >
-            <Text style={[styles.name, option === value && styles.chosenName]}>
-              {name}
-            </Text>
-          </Pressable>
+            {name}
+          </StripTab>
         ))}
       </View>
     </View>
@@ -31,16 +27,5 @@ export function FilterStrip({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   strip: { backgroundColor: colors.plum },
   filters: { ...layout.readable, flexDirection: "row", flexWrap: "wrap" },
-  filter: {
-    flexGrow: 1,
-    minHeight: 44,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: space.m,
-    borderBottomWidth: 3,
-    borderColor: colors.plum,
-  },
-  chosen: { borderColor: colors.onPlum },
-  name: { fontSize: 14, fontWeight: "500", color: colors.onPlumMuted },
-  chosenName: { color: colors.onPlum },
+  filter: { flexGrow: 1 },
 });
