@@ -93,6 +93,10 @@ test("picked photos open at full size, and Delete means the one swiped to", asyn
   await dragFinger(page, { x: 350, y: 400 }, { x: 40, y: 400 });
   const second = page.getByTestId("Roof photo 2 of 3");
   await expect(second).toBeInViewport({ ratio: 0.99 });
+  await page.setViewportSize({ width: 700, height: 400 });
+  await expect
+    .poll(() => second.boundingBox())
+    .toEqual({ x: 0, y: 0, width: 700, height: 400 });
   await press(second, "Delete photo");
   await agree(page, "Delete");
 
@@ -101,6 +105,18 @@ test("picked photos open at full size, and Delete means the one swiped to", asyn
   await expect(
     page.getByRole("img", { name: "Roof photo 2 of 2" }),
   ).toHaveJSProperty("naturalWidth", 300);
+});
+
+test("at 320 px each step is a thumb wide, and the chosen one is in view", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startInDemo(page);
+  const dot = (name) => page.getByRole("tab", { name });
+  expect((await dot("Roof").boundingBox()).width).toBeGreaterThanOrEqual(44);
+  await goToStep(page, "Cellar");
+  await press(page, "Next");
+  await expect(dot("Vacancies")).toBeInViewport({ ratio: 0.99 });
 });
 
 test("a refused camera or microphone gets its reason, and the viewing goes on", async ({

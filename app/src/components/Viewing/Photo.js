@@ -1,8 +1,6 @@
 import { QUESTIONS } from "@acquisition-crm/core";
-import { ImageGallery } from "@georstat/react-native-image-gallery";
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
-import { cloneElement } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
@@ -18,6 +16,7 @@ import { colors, layout, space, text } from "../Common/theme";
 import { useLoadedRecords } from "../Common/useLoadedRecords";
 import { useMediaUri } from "../Common/useMediaUri";
 import { darkroom } from "./darkroom";
+import { PhotoPager } from "./PhotoPager";
 import { useDeleteMedia } from "./useDeleteMedia";
 
 // Each page has its own buttons, so "Delete" can only ever mean the photo that is in view.
@@ -65,25 +64,6 @@ function PhotoPage({ media, caption, onClose }) {
   );
 }
 
-function Gallery({ photos, question, opened, onClose }) {
-  const modal = ImageGallery({
-    isOpen: true,
-    close: onClose,
-    images: photos,
-    initialIndex: photos.indexOf(opened),
-    hideThumbs: true,
-    renderCustomImage: (media, index) => (
-      <PhotoPage
-        media={media}
-        caption={`${question} photo ${index + 1} of ${photos.length}`}
-        onClose={onClose}
-      />
-    ),
-  });
-  // Only its content: its Modal would swallow Android's Back and cover the confirmation.
-  return cloneElement(modal.props.children, { style: darkroom.screen });
-}
-
 /** One question's photos at full size, in the order they were taken. */
 export function Photo({ route }) {
   const navigation = useNavigation();
@@ -99,11 +79,18 @@ export function Photo({ route }) {
   const close = () => navigation.goBack();
 
   if (photos.includes(opened)) {
+    const oldestFirst = [...photos].reverse();
     return (
-      <Gallery
-        photos={[...photos].reverse()}
-        question={QUESTIONS[questionKey]}
-        opened={opened}
+      <PhotoPager
+        photos={oldestFirst}
+        initialIndex={oldestFirst.indexOf(opened)}
+        renderPhoto={(media, index) => (
+          <PhotoPage
+            media={media}
+            caption={`${QUESTIONS[questionKey]} photo ${index + 1} of ${photos.length}`}
+            onClose={close}
+          />
+        )}
         onClose={close}
       />
     );

@@ -1,17 +1,42 @@
 import { QUESTIONS, QUESTION_KEYS } from "@acquisition-crm/core";
-import { Pressable, StyleSheet, View } from "react-native";
+import { useRef } from "react";
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from "react-native";
 import { useSelector } from "react-redux";
 import { selectAnswers } from "../../reducers/viewings";
 import { Icon } from "../Common/Icon";
 import { TOUCH_SIZE, colors, layout } from "../Common/theme";
 import { GUIDE } from "./questions";
 
+const SMALLEST_TARGET = 44;
+
 /** Jumps to any question, since a tour rarely starts on the roof. A rated one is filled. */
 export function StepDots({ viewingId, step, onChoose }) {
   const answers = useSelector((state) => selectAnswers(state, viewingId));
+  const { width } = useWindowDimensions();
+  const scroller = useRef(null);
+  // On the narrowest phones the row scrolls, and a dot that the edge cuts through shows it.
+  const scrolls = width < QUESTION_KEYS.length * SMALLEST_TARGET;
+  const isPastEdge = (QUESTION_KEYS.indexOf(step) + 1) * TOUCH_SIZE > width;
 
   return (
-    <View style={styles.bar}>
+    <ScrollView
+      ref={scroller}
+      horizontal
+      scrollEnabled={scrolls}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() =>
+        isPastEdge && scroller.current.scrollToEnd({ animated: false })
+      }
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
       <View role="tablist" aria-label="Steps" style={styles.dots}>
         {QUESTION_KEYS.map((key) => {
           const rating = answers[key]?.rating;
@@ -24,6 +49,7 @@ export function StepDots({ viewingId, step, onChoose }) {
               onPress={() => onChoose(key)}
               style={({ pressed }) => [
                 styles.target,
+                scrolls && styles.roomy,
                 key === step && styles.current,
                 pressed && layout.pressed,
               ]}
@@ -39,21 +65,32 @@ export function StepDots({ viewingId, step, onChoose }) {
           );
         })}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { ...layout.hairlineBelow, backgroundColor: colors.card },
-  dots: { ...layout.readable, flexDirection: "row" },
+  bar: {
+    ...layout.hairlineBelow,
+    flexGrow: 0,
+    flexShrink: 0,
+    backgroundColor: colors.card,
+  },
+  content: { flexGrow: 1, justifyContent: "center" },
+  dots: {
+    flexGrow: 1,
+    maxWidth: layout.readable.maxWidth,
+    flexDirection: "row",
+  },
   target: {
-    flex: 1,
+    flexGrow: 1,
     height: TOUCH_SIZE + 3,
     alignItems: "center",
     justifyContent: "center",
     borderBottomWidth: 3,
     borderColor: "transparent",
   },
+  roomy: { width: TOUCH_SIZE },
   current: { borderColor: colors.plum },
   dot: {
     width: 32,
