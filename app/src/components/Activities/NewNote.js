@@ -1,18 +1,29 @@
 import { validateFields } from "@acquisition-crm/core";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { activity, saveEdits } from "../../actions/records";
+import { selectProperty } from "../../reducers/deals";
 import { Button } from "../Common/Button";
 import { FormField } from "../Common/FormField";
+import { Gone } from "../Common/Gone";
 import { Page } from "../Common/Page";
 import { Section } from "../Common/Section";
 import { useEditForm } from "../Common/useEditForm";
 
 export function NewNote({ route }) {
+  const { propertyId } = route.params;
+  const property = useSelector((state) => selectProperty(state, propertyId));
+  return property ? (
+    <NoteForm propertyId={propertyId} />
+  ) : (
+    <Gone noun="property" />
+  );
+}
+
+function NoteForm({ propertyId }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { propertyId } = route.params;
   const form = useEditForm({
     initial: { text: null },
     validate: (values) => validateFields("Activity", values),

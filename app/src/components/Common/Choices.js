@@ -4,6 +4,9 @@ import { RADIUS, colors, layout, space, text } from "./theme";
 
 /** One of a few options, all in view. `options` maps each value to its label. */
 export function Choices({ label, options, value, onChange, error }) {
+  // An odd number shares one row, since pairs would leave one over.
+  const inPairs = Object.keys(options).length % 2 === 0;
+
   return (
     <FieldFrame label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -15,6 +18,7 @@ export function Choices({ label, options, value, onChange, error }) {
             onPress={() => onChange(option)}
             style={({ pressed }) => [
               styles.choice,
+              inPairs && styles.paired,
               pressed && layout.pressed,
               option === value && styles.chosen,
             ]}
@@ -33,14 +37,15 @@ const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", gap: space.s },
   choice: {
     flexGrow: 1,
-    flexBasis: 112,
+    flexBasis: 80,
     minHeight: 44,
     justifyContent: "center",
-    paddingHorizontal: space.s,
+    padding: space.xs,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS,
   },
+  paired: { flexBasis: 112 },
   chosen: { borderColor: colors.plum, backgroundColor: colors.plum },
   name: { ...text.body, fontSize: 15, textAlign: "center" },
   chosenName: { color: colors.onPlum, fontWeight: "600" },

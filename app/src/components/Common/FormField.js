@@ -23,7 +23,8 @@ export function FormField({ form, name, as: Control, next, ...props }) {
         onSubmitEditing: () => form.setFocus(next),
       })}
       onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      // Passing through a field is no mistake, so only one that was typed in is checked.
+      onBlur={fieldState.isDirty ? field.onBlur : undefined}
       {...props}
     />
   );

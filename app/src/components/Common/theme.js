@@ -92,6 +92,10 @@ export const headerOptions = {
   headerStyle: { backgroundColor: colors.plum },
   headerTintColor: colors.onPlum,
   headerTitleStyle: { fontFamily: "System", fontWeight: "500" },
+  // A browser's header leaves a fixed room on the right, which the upload badge outgrows.
+  headerTitleContainerStyle: { flexShrink: 1 },
+  headerLeftContainerStyle: { flexBasis: "auto" },
+  headerRightContainerStyle: { flexBasis: "auto" },
   headerShadowVisible: false,
   headerBackButtonDisplayMode: "minimal",
 };

@@ -51,6 +51,7 @@ function ContactForm({ contact, propertyId }) {
           form={form}
           name="name"
           label="Name"
+          autoFocus={!contact}
           autoCapitalize="words"
           autoCorrect={false}
           next="company"

@@ -17,9 +17,8 @@ import { layout } from "../Common/theme";
 import { usePropertyId } from "../Common/useDeal";
 import { ContactRow } from "./ContactRow";
 
-function LinkPicker({ propertyId, linked, onClose }) {
+function LinkPicker({ propertyId, linked, onCreate, onClose }) {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const contacts = useSelector(selectContacts);
   const options = useMemo(
     () =>
@@ -44,7 +43,7 @@ function LinkPicker({ propertyId, linked, onClose }) {
           leading={<Avatar icon="account-plus-outline" />}
           onPress={() => {
             onClose();
-            navigation.navigate("ContactEdit", { propertyId });
+            onCreate();
           }}
         />
       }
@@ -54,10 +53,15 @@ function LinkPicker({ propertyId, linked, onClose }) {
 
 export function PropertyContacts() {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const propertyId = usePropertyId();
   const linked = useSelector((state) => selectContactsOf(state, propertyId));
+  const hasOthers = useSelector(
+    (state) => selectContacts(state).length > linked.length,
+  );
   const [linking, setLinking] = useState(false);
+  const create = () => navigation.navigate("ContactEdit", { propertyId });
 
   async function unlink({ id, name }) {
     const agreed = await confirm({
@@ -93,11 +97,15 @@ export function PropertyContacts() {
           />
         }
       />
-      <AddButton label="Link contact" onPress={() => setLinking(true)} />
+      <AddButton
+        label="Link contact"
+        onPress={hasOthers ? () => setLinking(true) : create}
+      />
       {linking && (
         <LinkPicker
           propertyId={propertyId}
           linked={linked}
+          onCreate={create}
           onClose={() => setLinking(false)}
         />
       )}

@@ -40,7 +40,8 @@ const FIELDS = [
 const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name, native }) => ({
   id: code,
   title: name,
-  detail: native === name ? code : `${native} · ${code}`,
+  // The code comes first, or a name in Arabic would turn the whole line round.
+  detail: native === name ? code : `${code} · ${native}`,
 })).sort((a, b) => (a.title < b.title ? -1 : 1));
 
 export function PropertyEdit({ route }) {
@@ -82,6 +83,7 @@ function PropertyForm({ property }) {
           form={form}
           name="title"
           label="Title"
+          autoFocus={!property}
           next="purchasePrice"
         />
         <FormField

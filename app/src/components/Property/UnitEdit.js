@@ -126,6 +126,7 @@ function UnitForm({ deal, unit }) {
             form={form}
             name="area"
             label="Area"
+            autoFocus={!unit}
             unit="m²"
             next="currentRent"
           />

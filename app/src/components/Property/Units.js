@@ -8,10 +8,11 @@ import {
   totalRent,
 } from "@acquisition-crm/core";
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { AddButton } from "../Common/AddButton";
 import { Avatar } from "../Common/Avatar";
 import { EmptyState } from "../Common/EmptyState";
+import { FittedText } from "../Common/FittedText";
 import { format } from "../Common/format";
 import { KeyFigures } from "../Common/KeyFigures";
 import { ListRow } from "../Common/ListRow";
@@ -26,7 +27,10 @@ const ICONS = {
   garage: "garage",
 };
 
+const RENT_SHARE = 0.4;
+
 function RentRow({ kind, area, rent, target, currency, ...row }) {
+  const room = useWindowDimensions().width * RENT_SHARE;
   const size =
     area > 0 &&
     `${format.area(area)} · ${format.moneyPerArea(rentPerArea(rent, area), currency)}`;
@@ -37,10 +41,12 @@ function RentRow({ kind, area, rent, target, currency, ...row }) {
       detail={[kind, size].filter(Boolean).join("\n")}
       trailing={
         <View style={styles.rents}>
-          <Text style={text.figure}>{format.money(rent, currency)}</Text>
-          <Text style={text.small}>
-            Target {format.money(target, currency)}
-          </Text>
+          <FittedText size={16} width={room} style={text.figure}>
+            {format.money(rent, currency)}
+          </FittedText>
+          <FittedText size={12} width={room * 1.2} style={text.small}>
+            {`Target ${format.money(target, currency)}`}
+          </FittedText>
         </View>
       }
     />

@@ -30,5 +30,5 @@ const css = {
   borderRadius: RADIUS,
   outlineColor: colors.plum,
   backgroundColor: colors.card,
-  fontFamily: "system-ui, sans-serif",
+  fontFamily: '-apple-system, "Segoe UI", Roboto, sans-serif',
 };

@@ -7,6 +7,7 @@ import { Button } from "../Common/Button";
 import { Callout } from "../Common/Callout";
 import { FormField } from "../Common/FormField";
 import { resolved } from "../Common/formValues";
+import { Icon } from "../Common/Icon";
 import { ListRow } from "../Common/ListRow";
 import { Page } from "../Common/Page";
 import { Section } from "../Common/Section";
@@ -72,6 +73,7 @@ export function AccountForm({ action, schema, passwordProps, onSubmit }) {
         <ListRow
           title="Server"
           detail={serverUrl ?? "Not set"}
+          trailing={<Icon name="chevron-right" />}
           onPress={() => navigation.navigate("ServerAddress")}
         />
       </Section>
