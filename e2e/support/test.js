@@ -17,12 +17,13 @@ function collectComplaints(page, complaints) {
 /** Each test has a real server of its own, and fails if the browser's console is not clean. */
 export const test = base.extend({
   serverSettings: [{}, { option: true }],
+  serverStandIns: [{}, { option: true }],
 
-  async server({ serverSettings }, use) {
-    const server = await startTestServer({
-      WEB_DIR: process.env.WEB_DIR,
-      ...serverSettings,
-    });
+  async server({ serverSettings, serverStandIns }, use) {
+    const server = await startTestServer(
+      { WEB_DIR: process.env.WEB_DIR, ...serverSettings },
+      serverStandIns,
+    );
     await use(server);
     await server.close();
   },
