@@ -1,3 +1,5 @@
+import { denoised } from "./cents.js";
+
 export const NO_FIGURE = "—";
 
 const MINUS = "−";
@@ -15,12 +17,13 @@ export function createFormats(locale) {
   // The sign is ours: Hermes has no signDisplay on iOS, and what rounds to 0 gets none.
   function figure(value, options, { signed = false } = {}) {
     if (!Number.isFinite(value)) return NO_FIGURE;
-    const digits = formatter(Intl.NumberFormat, options).format(
-      Math.abs(value),
-    );
-    const shownDecimals =
-      options.maximumFractionDigits + (options.style === "percent" ? 2 : 0);
-    if (Math.round(Math.abs(value) * 10 ** shownDecimals) === 0) return digits;
+    const scale =
+      10 **
+      (options.maximumFractionDigits + (options.style === "percent" ? 2 : 0));
+    // Rounded here, since iOS would round a half to the even digit.
+    const shown = Math.round(denoised(Math.abs(value) * scale)) / scale;
+    const digits = formatter(Intl.NumberFormat, options).format(shown);
+    if (shown === 0) return digits;
     return (value < 0 ? MINUS : signed ? "+" : "") + digits;
   }
 

@@ -81,6 +81,8 @@ export function useNumberInput({
     error: shownError(draft),
     input: {
       ...keypadFor(kind),
+      // iOS's decimal pad has no key of its own that closes it.
+      enterKeyHint: "done",
       ref,
       value: draft?.text ?? asTyped(value, kind),
       // A new number replaces the old one, but half-typed text is continued.
