@@ -84,7 +84,7 @@ export default [
   },
   { files: ["app/test/**"], languageOptions: { globals: globals.jest } },
   {
-    files: ["app/**/*.js", "bench/**/*.js"],
+    files: ["app/**/*.js", "bench/bareApp/*.js"],
     plugins: { react, "react-hooks": reactHooks },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },

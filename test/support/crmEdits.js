@@ -1,15 +1,14 @@
-import { randomUUID } from "node:crypto";
-import { linkId } from "../../core/src/ids.js";
+import { linkId, newId } from "../../core/src/ids.js";
 
 export const newTask = (fields) => ({
   entity: "Task",
-  id: randomUUID(),
+  id: newId(),
   fields: { dueDate: "2027-01-06", status: "open", ...fields },
 });
 
 export const newActivity = (fields) => ({
   entity: "Activity",
-  id: randomUUID(),
+  id: newId(),
   fields: { type: "note", at: "2027-01-06T09:00:00.000Z", ...fields },
 });
 
