@@ -74,7 +74,7 @@ export function Units() {
             kind={UNIT_TYPES[unit.type]}
             area={unit.area}
             rent={rentOf(unit, "current")}
-            target={unit.targetRent}
+            target={rentOf(unit, "target")}
             currency={currency}
             onPress={() => edit({ unitId: unit.id })}
           />
