@@ -41,7 +41,7 @@ export function judgePosition(viewing, property) {
 }
 
 /** "5 of 8 rated, average 3.4 of 5, 12 photos, 1 voice note", leaving out what there is none of. */
-export function describeViewing(answers, media) {
+export function describeViewing(answers, media, format) {
   const ratings = answers.map(({ rating }) => rating).filter(Boolean);
   const average = ratings.reduce((sum, each) => sum + each, 0) / ratings.length;
   const tally = (kind, noun) => {
@@ -51,7 +51,7 @@ export function describeViewing(answers, media) {
 
   return [
     `${ratings.length} of ${QUESTION_KEYS.length} rated`,
-    ratings.length > 0 && `average ${Math.round(average * 10) / 10} of 5`,
+    ratings.length > 0 && `average ${format.number(average, 1)} of 5`,
     tally("photo", "photo"),
     tally("voice", "voice note"),
   ]

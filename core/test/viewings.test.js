@@ -3,6 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import {
   addressKey,
+  createFormats,
   describeViewing,
   judgePosition,
   metresBetween,
@@ -87,12 +88,17 @@ test("only a viewing without coordinates has no position", () => {
 });
 
 test("a viewing is described by its ratings and media", () => {
-  assert.equal(describeViewing([{ comment: "Dark" }], []), "0 of 8 rated");
+  const german = createFormats("de-DE");
+  assert.equal(
+    describeViewing([{ comment: "Dark" }], [], german),
+    "0 of 8 rated",
+  );
   assert.equal(
     describeViewing(
       [{ rating: 5 }, { rating: 4 }, { rating: null }, { rating: 1 }],
       [{ kind: "photo" }, { kind: "voice" }, { kind: "photo" }],
+      german,
     ),
-    "3 of 8 rated, average 3.3 of 5, 2 photos, 1 voice note",
+    "3 of 8 rated, average 3,3 of 5, 2 photos, 1 voice note",
   );
 });

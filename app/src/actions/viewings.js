@@ -47,12 +47,12 @@ export const answerQuestion = (viewingId, questionKey, changes) =>
 
 /** Resolves to whether it worked. The viewing's answers and media must be in the store. */
 export const finishViewing =
-  ({ id, propertyId }) =>
+  ({ id, propertyId }, format) =>
   async (dispatch, getState) => {
     if (selectRecording(getState())) await dispatch(stopRecording());
     const state = getState();
     const all = (entity) => Object.values(selectById(state, entity, id));
-    const summary = describeViewing(all("Answer"), all("Media"));
+    const summary = describeViewing(all("Answer"), all("Media"), format);
     const wasPlanned =
       selectProperty(state, propertyId)?.stage === "viewingPlanned";
     const fields = { status: "done", finishedAt: new Date().toISOString() };

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Icon } from "../Common/Icon";
+import { singleTap } from "../Common/singleTap";
 import { colors, layout, space, text } from "../Common/theme";
 import { usePropertyId } from "../Common/useDeal";
 import { Amount } from "./Amount";
@@ -31,18 +32,18 @@ const Row = memo(function Row({ name, bare, words, field }) {
     <Pressable
       role="button"
       accessibilityHint={field ? "Goes to the field" : "Shows the formula"}
-      onPress={() =>
+      onPress={singleTap(() =>
         field
           ? drafts.focus(draftIdOf(propertyId, field), scenario)
-          : explain({ name, scenario })
-      }
+          : explain({ name, scenario }),
+      )}
       style={({ pressed }) => [
         styles.row,
         !bare && styles.ruled,
         pressed && layout.pressed,
       ]}
     >
-      <View style={layout.fill}>
+      <View style={styles.names}>
         <Text style={styles.label}>{label}</Text>
         {caption && <Text style={text.small}>{caption}</Text>}
       </View>
@@ -71,6 +72,8 @@ export function Figure({ name, bare }) {
 const styles = StyleSheet.create({
   row: {
     ...layout.row,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     gap: space.s,
     minHeight: 44,
     paddingVertical: 2,
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.hairline,
   },
+  names: { flex: 1, minWidth: 72 },
   label: { ...text.body, color: colors.muted },
   request: { ...text.figure, color: colors.caution },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { Button } from "../Common/Button";
 import { format } from "../Common/format";
+import { singleTap } from "../Common/singleTap";
 import { RADIUS, colors, space, text } from "../Common/theme";
 import { useFigures, useScenario } from "./contexts";
 import { FIGURES } from "./figures";
@@ -25,7 +26,7 @@ export function FormulaDialog({ name, onClose }) {
       <Dialog
         visible
         testID="formula"
-        onDismiss={onClose}
+        onDismiss={singleTap(onClose)}
         style={styles.dialog}
       >
         <ScrollView

@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useState } from "react";
 import { Keyboard, StyleSheet, Text } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 import { Button } from "./Button";
+import { singleTap } from "./singleTap";
 import { RADIUS, space, text } from "./theme";
 
 const ConfirmContext = createContext(null);
@@ -30,7 +31,7 @@ export function ConfirmProvider({ children }) {
           <Dialog
             visible
             testID="confirm"
-            onDismiss={() => answer(false)}
+            onDismiss={singleTap(() => answer(false))}
             style={styles.dialog}
           >
             <Dialog.Title style={text.heading}>{question.title}</Dialog.Title>

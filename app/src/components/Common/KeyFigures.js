@@ -2,6 +2,7 @@ import { memo } from "react";
 import { Pressable, StyleSheet, View, useWindowDimensions } from "react-native";
 import { FittedText } from "./FittedText";
 import { format } from "./format";
+import { singleTap } from "./singleTap";
 import { colors, layout, space, text } from "./theme";
 
 // `better` is the direction in which a change helps the buyer.
@@ -81,7 +82,7 @@ const KeyFigure = memo(function KeyFigure({
           role="button"
           aria-label={`${label} ${shown}, ${changed ? `${changed} from Current` : caption}`}
           accessibilityHint="Shows the formula"
-          onPress={() => onPress(name)}
+          onPress={singleTap(() => onPress(name))}
           style={({ pressed }) => pressed && styles.pressed}
         >
           {lines}

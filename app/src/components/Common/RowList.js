@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, Platform, StyleSheet } from "react-native";
 import { ADD_BUTTON_ROOM } from "./AddButton";
 import { layout } from "./theme";
 
@@ -7,6 +7,8 @@ export function RowList({ as: List = FlatList, empty, ...props }) {
   return (
     <List
       keyboardShouldPersistTaps="handled"
+      // The keyboard hides the last search results. A browser would close it at any scroll.
+      keyboardDismissMode={Platform.select({ native: "on-drag" })}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
       windowSize={5}

@@ -7,6 +7,7 @@ import { noteProgress } from "../../actions/viewingProgress";
 import { finishViewing } from "../../actions/viewings";
 import { GENERAL_QUESTION } from "../../reducers/viewings";
 import { Button } from "../Common/Button";
+import { format } from "../Common/format";
 import { Page } from "../Common/Page";
 import { layout, space } from "../Common/theme";
 import { CaptureBar } from "./CaptureBar";
@@ -49,7 +50,7 @@ export function Questionnaire({ property, viewing, progress }) {
   async function finish() {
     if (finishing.current) return;
     finishing.current = true;
-    if (await dispatch(finishViewing(viewing))) leave();
+    if (await dispatch(finishViewing(viewing, format))) leave();
     else finishing.current = false;
   }
 

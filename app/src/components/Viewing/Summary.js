@@ -77,7 +77,7 @@ export function Summary({ property, viewing, locating, onEdit, onDeleted }) {
     <>
       <Section title="Summary">
         <Text style={text.body}>
-          {describeViewing(Object.values(answers), media)}
+          {describeViewing(Object.values(answers), media, format)}
         </Text>
         <ValueRow label="Started" value={format.dateTime(viewing.startedAt)} />
         {viewing.finishedAt && (
