@@ -60,25 +60,27 @@ export async function closeWorkspace() {
   await closing?.close();
 }
 
-async function reopen() {
-  await closeWorkspace();
-  for (const name of savedSession().toWipe) await wipeDeviceWorkspace(name);
-  await saveSession({ toWipe: [] });
-  workspace = await openSavedWorkspace(savedSession());
+// The old workspace closes whatever happens: the next person must never get it.
+const switchTo = (changes) =>
+  inTurn(() =>
+    saveSession({ account: null, inDemo: false, ...changes }).finally(
+      closeWorkspace,
+    ),
+  );
+
+async function finishWipes() {
+  const { toWipe } = savedSession();
+  for (const name of toWipe) await wipeDeviceWorkspace(name);
+  if (toWipe.length > 0) await saveSession({ toWipe: [] });
 }
 
-const switchTo = (changes) =>
-  inTurn(async () => {
-    await saveSession({ account: null, inDemo: false, ...changes });
-    await reopen();
-  });
-
-/** Opens what was open last time. It needs no network, and does nothing when that is open. */
+/** Opens the saved session's workspace, at a start or after a switch. It needs no network. */
 export const restoreSession = () =>
   inTurn(async () => {
     if (workspace) return;
     await loadSavedSession();
-    await reopen();
+    await finishWipes();
+    workspace = await openSavedWorkspace(savedSession());
   });
 
 /** What screens may know: no tokens. */

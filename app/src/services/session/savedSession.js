@@ -17,8 +17,11 @@ const FRESH_INSTALL = {
 };
 
 let saved = FRESH_INSTALL;
+let isOnDisk = true;
 
 export async function loadSavedSession() {
+  // After a failed write, the disk still names the account before.
+  if (!isOnDisk) return;
   saved = { ...FRESH_INSTALL, ...JSON.parse(await AsyncStorage.getItem(KEY)) };
 }
 
@@ -26,7 +29,9 @@ export const savedSession = () => saved;
 
 export const serverUrl = () => saved.chosenServerUrl ?? defaultServerUrl;
 
-export function saveSession(changes) {
+export async function saveSession(changes) {
   saved = { ...saved, ...changes };
-  return AsyncStorage.setItem(KEY, JSON.stringify(saved));
+  isOnDisk = false;
+  await AsyncStorage.setItem(KEY, JSON.stringify(saved));
+  isOnDisk = true;
 }
