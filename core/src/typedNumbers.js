@@ -2,29 +2,54 @@
 import { CURRENCY_CODES } from "./countries.js";
 import { LIMITS } from "./limits.js";
 
+const CURRENCY_SIGN =
+  /^(euros?|s?fr\.?|kr\.?|zł|kč|ft|lei|[a-z]{0,2}[$£¥฿\u20a0-\u20cf](us|gb|ca|au)?)$/;
+
+const isCurrency = (unit) =>
+  CURRENCY_SIGN.test(unit) || CURRENCY_CODES.has(unit.toUpperCase());
+
+const AMOUNT = {
+  decimals: 2,
+  max: LIMITS.money,
+  tooPrecise: "At most two decimals",
+};
+
+// Each kind takes only its own unit: "20 %" as the equity is not 20 euros.
 const KINDS = {
-  money: { decimals: 2, max: LIMITS.money, tooPrecise: "At most two decimals" },
-  area: { decimals: 2, max: LIMITS.money, tooPrecise: "At most two decimals" },
-  percent: { decimals: 3, max: 100, tooPrecise: "At most three decimals" },
+  money: { ...AMOUNT, noun: "an amount", takes: isCurrency },
+  moneyPerArea: {
+    ...AMOUNT,
+    noun: "an amount per m²",
+    takes: (unit) => isCurrency(unit.replace(/\/(m2|qm)$/, "")),
+  },
+  area: {
+    ...AMOUNT,
+    noun: "an area in m²",
+    takes: (unit) => /^(m2|qm|sqm)$/.test(unit),
+  },
+  percent: {
+    decimals: 3,
+    max: 100,
+    tooPrecise: "At most three decimals",
+    noun: "a percentage",
+    takes: (unit) => unit === "%",
+  },
   integer: {
     decimals: 0,
     max: LIMITS.money,
     tooPrecise: "Must be a whole number",
+    noun: "a whole number",
+    takes: () => false,
   },
 };
 
-const SPACING = /[\s'’‘`´ʼ\u200b-\u200f\u061c]/g;
-const UNIT_SIGN =
-  /^(|%|m2|qm|sqm|euros?|s?fr\.?|kr\.?|zł|kč|ft|lei|[a-z]{0,2}[$£¥฿\u20a0-\u20cf](us|gb|ca|au)?)$/;
+const BAD_GROUPING = { error: "Group thousands in threes" };
+const SPACING = /[\s'’‘`´ʼ\u200b-\u200f\u061c]+/g;
+// Joined up, "625 50" would be a hundred times too much, and "85²" ten times.
+const MISPLACED_GAP = /\d (?!\d{3}(?!\d))\d/;
+const POWER = /\d[²³]/;
 const NUMBER_AMONG_UNITS =
   /^((?:[^\d.,]+\.(?=\d))|[^\d.,]*)([.,]?\d[\d.,]*)(.*)$/;
-
-function isUnit(text) {
-  const unit = text.replace(/\/(m2|qm)$/i, "");
-  return (
-    UNIT_SIGN.test(unit.toLowerCase()) || CURRENCY_CODES.has(unit.toUpperCase())
-  );
-}
 
 const marksByLocale = new Map();
 
@@ -54,9 +79,7 @@ function splitAtDecimalMark(digits, kind, locale) {
   if (marks.length > 1) {
     const repeated = split.whole.includes(last);
     const parts = repeated ? { whole: digits, fraction: "" } : split;
-    return isGrouped(parts.whole)
-      ? parts
-      : { error: "Group thousands in threes" };
+    return isGrouped(parts.whole) ? parts : BAD_GROUPING;
   }
 
   if (kind === "percent" || !isGrouped(digits)) return split;
@@ -66,27 +89,31 @@ function splitAtDecimalMark(digits, kind, locale) {
   };
 }
 
-/** `{ value }`, where blank is null, or `{ error }`. `kind`: money, area, percent or integer. */
+/** `{ value }`, where blank is null, or `{ error }`. `kind` is a key of KINDS. */
 export function parseNumber(text, { kind, locale }) {
-  const bare = text
-    .replace(SPACING, "")
+  const { decimals, max, tooPrecise, noun, takes } = KINDS[kind];
+  const spaced = text
+    .replace(SPACING, " ")
     .normalize("NFKC")
     .replace(
       /[\u0660-\u0669\u06f0-\u06f9]/g,
       (digit) => digit.charCodeAt(0) & 0xf,
-    )
+    );
+  const bare = spaced
+    .replace(/ /g, "")
     .replace(/(\d)[.,][-–—]{1,2}(?=\D*$)/, "$1");
   if (bare === "") return { value: null };
   if (/^\D*[-−–]/.test(bare)) return { error: "Must not be negative" };
+  if (MISPLACED_GAP.test(spaced)) return BAD_GROUPING;
 
   const [, before, digits, after] = NUMBER_AMONG_UNITS.exec(bare) ?? [];
-  if (!digits || !isUnit(before) || !isUnit(after))
-    return { error: "Enter a number in digits" };
+  const isForeign = (unit) => unit && !takes(unit.toLowerCase());
+  if (!digits || isForeign(before) || isForeign(after) || POWER.test(text))
+    return { error: `Enter ${noun}, in digits` };
 
   const { whole, fraction, error } = splitAtDecimalMark(digits, kind, locale);
   if (error) return { error };
 
-  const { decimals, max, tooPrecise } = KINDS[kind];
   if (fraction.length > decimals) return { error: tooPrecise };
   const value = Number(`0${whole.replace(/\D/g, "")}.${fraction}0`);
   return value > max
@@ -101,7 +128,8 @@ export function typeNumber(value, { kind, locale }) {
   const [whole, digits = ""] = value.toFixed(KINDS[kind].decimals).split(".");
   const grouped =
     kind === "integer" ? whole : whole.replace(/\B(?=(\d{3})+$)/g, group);
-  const fraction =
-    kind === "money" ? digits.replace(/^00$/, "") : digits.replace(/0+$/, "");
+  const fraction = kind.startsWith("money")
+    ? digits.replace(/^00$/, "")
+    : digits.replace(/0+$/, "");
   return fraction ? grouped + decimal + fraction : grouped;
 }

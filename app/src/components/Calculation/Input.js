@@ -7,7 +7,7 @@ const ofProperty = { entity: "Property" };
 const INPUTS = {
   ancillaryPct: { label: "Ancillary costs", kind: "percent" },
   mgmtPerMonth: { label: "Management per month", kind: "money" },
-  reservePerM2Year: { label: "Reserve per m² and year", kind: "money" },
+  reservePerM2Year: { label: "Reserve per m² and year", kind: "moneyPerArea" },
   equity: { label: "Equity", kind: "money" },
   interestPct: { label: "Interest", kind: "percent" },
   repaymentPct: { label: "Repayment", kind: "percent" },
@@ -16,7 +16,11 @@ const INPUTS = {
   valuationYear: { label: "Valuation year", kind: "integer" },
   totalLifeYears: { label: "Total life", kind: "integer", unit: "years" },
   plotArea: { label: "Plot area", kind: "area", ...ofProperty },
-  landValuePerM2: { label: "Land value per m²", kind: "money", ...ofProperty },
+  landValuePerM2: {
+    label: "Land value per m²",
+    kind: "moneyPerArea",
+    ...ofProperty,
+  },
   landSharePct: {
     label: "Land share",
     kind: "percent",
@@ -36,7 +40,11 @@ export function Input({ field }) {
       entity={entity}
       field={field}
       value={value}
-      unit={{ money: currency, percent: "%", area: "m²" }[row.kind]}
+      unit={
+        { money: currency, moneyPerArea: currency, percent: "%", area: "m²" }[
+          row.kind
+        ]
+      }
       placeholder={
         assumed == null ? undefined : `assumed ${asTyped(assumed, row.kind)}`
       }

@@ -25,7 +25,7 @@ const NUMBERS = {
   purchasePrice: "money",
   yearBuilt: "integer",
   plotArea: "area",
-  landValuePerM2: "money",
+  landValuePerM2: "moneyPerArea",
 };
 const FIELDS = [
   "title",
