@@ -101,3 +101,19 @@ test("the demo asks to sign in, and makes no request", async () => {
   expect(screen.getByText("Sign in to locate this address")).toBeOnTheScreen();
   expect(backend.requests).toEqual([]);
 });
+
+test("an approximate position is located again on request, and kept if nothing is found", async () => {
+  await launchSignedIn();
+  await addProperty({ City: "Bonn" });
+  backend.places.delete("Bonn");
+  await press("Locate again");
+  await screen.findByText("The house itself was not found.");
+  expect(await stored("Property")).toMatchObject([{ precision: "town" }]);
+
+  backend.places.set("Bonn", place("Bonn", 50.74, "house"));
+  await press("Locate again");
+  expect(await stored("Property")).toMatchObject([
+    { lat: 50.74, precision: "house" },
+  ]);
+  expect(screen.queryByText(/^Approximate/)).toBeNull();
+});

@@ -6,6 +6,7 @@ import {
   positionOf,
 } from "@acquisition-crm/core";
 import { selectProperty } from "../reducers/deals";
+import { noticeShown } from "../reducers/notice";
 import {
   lookupChanged,
   mapLinksLoaded,
@@ -29,6 +30,9 @@ function lookUp(client, property) {
   });
 }
 
+const mayReplace = (held, found) =>
+  !held || (!held.exact && found !== NO_POSITION);
+
 /** Geocodes a property's address. Resolves to false when the server gave no answer. */
 export const locateProperty = (propertyId) => async (dispatch, getState) => {
   const workspace = currentWorkspace();
@@ -47,11 +51,11 @@ export const locateProperty = (propertyId) => async (dispatch, getState) => {
 
   // Meanwhile the address may have changed, or a position may have been taken on site.
   const latest = selectProperty(getState(), propertyId);
+  const stillWanted = latest && addressKey(latest) === address;
   if (
     outcome.position &&
-    latest &&
-    addressKey(latest) === address &&
-    !positionOf(latest)
+    stillWanted &&
+    mayReplace(positionOf(latest), outcome.position)
   ) {
     const fields = { ...outcome.position, locatedAddress: address };
     await dispatch(saveEdits({ entity: "Property", id: propertyId, fields }));
@@ -65,6 +69,15 @@ export const locateProperty = (propertyId) => async (dispatch, getState) => {
     );
   }
   return !outcome.cause;
+};
+
+/** For an approximate position, since the server may have gained house numbers. */
+export const locateAgain = (propertyId) => async (dispatch, getState) => {
+  await dispatch(locateProperty(propertyId));
+  const property = selectProperty(getState(), propertyId);
+  if (!property || positionOf(property)?.exact) return;
+  const cause = selectLookup(getState(), propertyId)?.cause;
+  dispatch(noticeShown(cause ?? "The house itself was not found."));
 };
 
 /** Looks up the addresses that were saved offline, one at a time, until the server fails. */

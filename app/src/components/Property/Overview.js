@@ -11,6 +11,8 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Text, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { locateAgain } from "../../actions/places";
 import { ActionRow } from "../Common/ActionRow";
 import { DeleteButton } from "../Common/DeleteButton";
 import { format } from "../Common/format";
@@ -25,6 +27,7 @@ import { StaticMap } from "./StaticMap";
 import { useMapLinks } from "./useMapLinks";
 
 export function Overview() {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const [moving, setMoving] = useState(false);
 
@@ -38,7 +41,11 @@ export function Overview() {
 
   return (
     <Page>
-      <StaticMap position={position} url={links?.staticMapUrl} />
+      <StaticMap
+        position={position}
+        url={links?.staticMapUrl}
+        onLocateAgain={() => dispatch(locateAgain(propertyId))}
+      />
       {!position && <LookupStatus property={property} />}
       <Section>
         <View>

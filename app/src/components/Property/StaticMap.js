@@ -4,11 +4,12 @@ import { StyleSheet, Text, View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectIsOnline } from "../../reducers/sync";
 import { Icon } from "../Common/Icon";
+import { IconButton } from "../Common/IconButton";
 import { RADIUS, colors, space, text } from "../Common/theme";
 import { approximateNote } from "./approximateNote";
 
 /** The map picture, over a placeholder tile that shows while there is none. */
-export function StaticMap({ position, url }) {
+export function StaticMap({ position, url, onLocateAgain }) {
   const online = useSelector(selectIsOnline);
   // A picture that failed gets another try when the connection changes.
   const attempt = `${url} ${online}`;
@@ -39,7 +40,16 @@ export function StaticMap({ position, url }) {
         />
       )}
       {position && !position.exact && (
-        <Text style={styles.note}>{approximateNote(position)}</Text>
+        <View style={styles.banner}>
+          <Text style={styles.note}>{approximateNote(position)}</Text>
+          <IconButton
+            label="Locate again"
+            icon="refresh"
+            color={colors.caution}
+            onPress={onLocateAgain}
+            style={styles.again}
+          />
+        </View>
       )}
     </View>
   );
@@ -56,15 +66,15 @@ const styles = StyleSheet.create({
   },
   full: { aspectRatio: 2 },
   slim: { padding: space.m },
-  note: {
+  banner: {
     position: "absolute",
     top: 0,
     left: 0,
     right: 0,
-    paddingHorizontal: space.m,
-    paddingVertical: space.xs,
-    fontSize: 13,
-    color: colors.caution,
+    flexDirection: "row",
+    alignItems: "center",
     backgroundColor: colors.cautionTint,
   },
+  note: { flex: 1, paddingLeft: space.m, fontSize: 13, color: colors.caution },
+  again: { height: 44 },
 });
