@@ -32,6 +32,10 @@ const noNative = ban(
   "Take the device as an argument.",
 );
 const noNode = ban("^node:", "This code runs on the phone.");
+const belowAreas = [
+  layers("services"),
+  ban("^\\.\\./[A-Z]", "Common is below the areas."),
+];
 const aboveServices = layers("components", "actions", "reducers");
 
 const imports = (files, ...patterns) => ({
@@ -69,6 +73,7 @@ export default [
   js.configs.recommended,
   {
     rules: {
+      "no-duplicate-imports": "error",
       eqeqeq: ["error", "always", { null: "ignore" }],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
@@ -145,8 +150,13 @@ export default [
   imports(
     ["app/src/components/Common/**"],
     noLocation,
-    layers("services"),
-    ban("^\\.\\./[A-Z]", "Common is below the areas."),
+    noHardware,
+    ...belowAreas,
+  ),
+  imports(
+    ["app/src/components/Common/CameraPreview.js"],
+    noLocation,
+    ...belowAreas,
   ),
   imports(["app/src/actions/**"], noLocation, noHardware, layers("components")),
   imports(

@@ -1,6 +1,5 @@
-import { LIMITS } from "@acquisition-crm/core";
+import { LIMITS, newId } from "@acquisition-crm/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { v4 as newId } from "uuid";
 import {
   agree,
   fillIn,

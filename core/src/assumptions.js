@@ -8,7 +8,7 @@ function isMostlyResidential(units) {
 }
 
 /** What an empty input stands for. Never stored, so it follows later edits. */
-export const defaultInputs = (units) => ({
+const defaultInputs = (units) => ({
   ancillaryPct: 10,
   equity: 0,
   interestPct: 4,

@@ -1,24 +1,14 @@
+import { metresBetween } from "./distance.js";
 import { counted } from "./formats.js";
 import { positionOf } from "./position.js";
 import { QUESTIONS } from "./vocabulary.js";
 
 export const QUESTION_KEYS = Object.keys(QUESTIONS);
 
-const EARTH_RADIUS_M = 6_371_008.8;
 const SAME_BUILDING_M = 250;
 const GOOD_FIX_M = 50;
 // With precise location off, Android reports 2 km and iOS some kilometres.
 const APPROXIMATE_FIX_M = 500;
-
-const radians = (degrees) => (degrees * Math.PI) / 180;
-const haversine = (degrees) => Math.sin(radians(degrees) / 2) ** 2;
-
-/** Metres along the ground between two `{ lat, lng }`. */
-export function metresBetween(a, b) {
-  const across = Math.cos(radians(a.lat)) * Math.cos(radians(b.lat));
-  const share = haversine(b.lat - a.lat) + across * haversine(b.lng - a.lng);
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(share)));
-}
 
 /**
  * What a viewing's position says about its property, or null when it has none. `distance` is

@@ -1,11 +1,6 @@
-const METRES_PER_DEGREE = 111_195;
+import { metresBetween } from "#core";
 
-/** Flat-earth distance, which is close enough within a region. */
-export function metresBetween(a, b) {
-  const narrowing = Math.cos(((a.lat + b.lat) * Math.PI) / 360);
-  const east = ((a.lng - b.lng + 540) % 360) - 180;
-  return Math.hypot(a.lat - b.lat, east * narrowing) * METRES_PER_DEGREE;
-}
+const METRES_PER_DEGREE = 111_195;
 
 export const metresFromBox = (point, { south, north, west, east }) =>
   metresBetween(point, {

@@ -41,8 +41,7 @@ function spelledOut(part) {
 }
 
 /** The single numbers in a key: 12, 14 and 16 in "12-16", 39a and 39b in "39a/b". */
-export const numbersIn = (key) =>
-  key.split(";").filter(Boolean).flatMap(spelledOut);
+const numbersIn = (key) => key.split(";").filter(Boolean).flatMap(spelledOut);
 
 /** Those of the houses that bear the typed number: as written, or else within a list or range. */
 export function housesNumbered(houses, typed) {

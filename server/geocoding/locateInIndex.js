@@ -1,6 +1,6 @@
-import { formatAddress } from "#core";
+import { formatAddress, metresBetween } from "#core";
 import { findArea, townOf } from "./area.js";
-import { centreOf, leastBy, metresBetween } from "./geometry.js";
+import { centreOf, leastBy } from "./geometry.js";
 import { locateOnStreet } from "./locateOnStreet.js";
 import { nameKey } from "./spelling.js";
 

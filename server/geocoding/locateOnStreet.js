@@ -1,13 +1,7 @@
 // Picks a street and a house. Wherever another building could be meant, the answer is only `street`.
-import { formatAddress } from "#core";
+import { formatAddress, metresBetween } from "#core";
 import { townOf } from "./area.js";
-import {
-  centreOf,
-  clusters,
-  leastBy,
-  metresBetween,
-  metresFromBox,
-} from "./geometry.js";
+import { centreOf, clusters, leastBy, metresFromBox } from "./geometry.js";
 import { housesNumbered, numberKey } from "./houseNumbers.js";
 import { isSpellingOf, nameKey } from "./spelling.js";
 

@@ -1,9 +1,9 @@
 // The operator's own Nominatim, through its structured search.
 import axios from "axios";
 import { z } from "zod";
-import { formatAddress } from "#core";
+import { formatAddress, metresBetween } from "#core";
 import { GeocoderUnavailable } from "./errors.js";
-import { clusters, metresBetween } from "./geometry.js";
+import { clusters } from "./geometry.js";
 import { housesNumbered } from "./houseNumbers.js";
 import { soleHouse } from "./locateOnStreet.js";
 import { isSpellingOf, nameKey, postcodeKey } from "./spelling.js";

@@ -4,10 +4,11 @@ import path from "node:path";
 import axios from "axios";
 import pLimit from "p-limit";
 import sharp from "sharp";
+import { DAY } from "../time.js";
 import { TilesUnavailable } from "./errors.js";
 
 // OpenStreetMap's tile policy asks for a week's cache and a User-Agent that names the app.
-const FRESH_MS = 7 * 24 * 3600_000;
+const FRESH_MS = 7 * DAY;
 const USER_AGENT = "acquisition-crm (static map of a self-hosted CRM)";
 const DOWNLOADS_AT_ONCE = 4;
 const LARGEST_TILE = 2 * 1024 * 1024;

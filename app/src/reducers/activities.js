@@ -1,7 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
+import { newestFirst } from "./newestFirst";
 import { selectById } from "./records";
-
-const newestFirst = (a, b) => (a.at + a.id < b.at + b.id ? 1 : -1);
 
 /** The loaded Activities whose `field`, "propertyId" or "contactId", is `id`. */
 export const selectActivities = createSelector(
@@ -13,5 +12,5 @@ export const selectActivities = createSelector(
   (byId, field, id) =>
     Object.values(byId)
       .filter((activity) => activity[field] === id)
-      .sort(newestFirst),
+      .sort(newestFirst("at")),
 );

@@ -5,7 +5,7 @@ import { selectById, selectRecord } from "./records";
 export const selectProperty = (state, propertyId) =>
   selectRecord(state, "Property", propertyId);
 
-export const selectUnits = createSelector(
+const selectUnits = createSelector(
   [(state, propertyId) => selectById(state, "Unit", propertyId)],
   (units) => inLabelOrder(Object.values(units)),
 );

@@ -1,5 +1,6 @@
 import { QUESTION_KEYS } from "@acquisition-crm/core";
 import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { newestFirst } from "./newestFirst";
 import { selectById, selectRecord } from "./records";
 
 const slice = createSlice({
@@ -46,13 +47,6 @@ export const selectPlayedMs = ({ viewings: { playback } }, mediaId) =>
 
 export const selectViewing = (state, { propertyId, viewingId }) =>
   selectRecord(state, "Viewing", viewingId, propertyId);
-
-// Times have one fixed width, so they compare as text.
-const newestFirst = (timeField) => (a, b) => {
-  const [first, second] = [a, b].map((each) => `${each[timeField] ?? ""}`);
-  if (first === second) return a.id < b.id ? 1 : -1;
-  return first < second ? 1 : -1;
-};
 
 export const selectViewings = createSelector(
   [(state, propertyId) => selectById(state, "Viewing", propertyId)],

@@ -7,7 +7,7 @@ import { openDatabase } from "../../database/index.js";
 import { openStorage } from "../../media/storage/index.js";
 import { readSettings } from "../../settings.js";
 
-export const clusterStores = JSON.parse(process.env.TEST_STORES ?? "null");
+const clusterStores = JSON.parse(process.env.TEST_STORES ?? "null");
 
 /** The settings for a new database, and a new prefix in the bucket. */
 export async function freshStores(stores = clusterStores) {

@@ -7,7 +7,7 @@ import { freshStores } from "./stores.js";
 const GENEROUS = String(1e9);
 
 /** Quiet, on a free loopback port, and calling no other host. */
-export const TEST_ENVIRONMENT = {
+const TEST_ENVIRONMENT = {
   PORT: "0",
   LOG_LEVEL: "silent",
   MAP_TILE_URL: "off",
