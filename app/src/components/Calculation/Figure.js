@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   row: {
     ...layout.row,
     flexWrap: "wrap",
+    alignContent: "center",
     justifyContent: "flex-end",
     gap: space.s,
     minHeight: 44,

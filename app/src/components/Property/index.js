@@ -10,7 +10,7 @@ import { StreetView } from "./StreetView";
 import { UnitEdit } from "./UnitEdit";
 import { Units } from "./Units";
 
-const LABELLED_TAB_WIDTH = 62;
+const LABELLED_TAB_WIDTH = 60;
 
 export const propertyTabs = {
   Overview: {
