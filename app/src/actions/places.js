@@ -95,11 +95,11 @@ export const locateWaitingAddresses = () => async (dispatch, getState) => {
   }
 };
 
-/** Resolves to whether the links arrived; without them the map shows its placeholder. */
+/** When this fails, the map keeps its placeholder. */
 export const loadMapLinks = (position) => (dispatch) =>
   currentWorkspace()
     .client.mapLinks(position)
     .then(
-      (links) => Boolean(dispatch(mapLinksLoaded({ position, links }))),
-      () => false,
+      (links) => dispatch(mapLinksLoaded({ position, links })),
+      () => {},
     );

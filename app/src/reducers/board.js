@@ -1,12 +1,7 @@
-import {
-  STAGES,
-  byBoardOrder,
-  formatAddress,
-  searchMatcher,
-  searchable,
-} from "@acquisition-crm/core";
-import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
+import { STAGES, byBoardOrder, formatAddress } from "@acquisition-crm/core";
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { selectById } from "./records";
+import { searchIn } from "./searchIn";
 
 const byStage = (valueOf) =>
   Object.fromEntries(
@@ -25,16 +20,15 @@ export const selectColumns = createSelector(
   },
 );
 
-const searchTextOf = weakMapMemoize((property) =>
-  searchable(`${property.title} ${formatAddress(property)}`),
+const matching = searchIn(
+  (property) => `${property.title} ${formatAddress(property)}`,
 );
 
 /** Each stage's ids that match a search, in board order. */
 export const selectMatchingIds = createSelector(
   [selectColumns, (_, query) => query],
   (columns, query) => {
-    const matches = searchMatcher(query);
-    const isShown = (property) => !query || matches(searchTextOf(property));
+    const isShown = matching(query);
     return byStage((stage) =>
       columns[stage].filter(isShown).map((property) => property.id),
     );

@@ -1,6 +1,7 @@
-import { searchMatcher, searchable } from "@acquisition-crm/core";
+import { searchable } from "@acquisition-crm/core";
 import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import { selectById, selectByParent, selectRecord } from "./records";
+import { searchIn } from "./searchIn";
 
 // Sorts by plain keys, since Hermes crosses into native code for each comparison of a collator.
 function alphabetical(field) {
@@ -30,19 +31,16 @@ export const selectPropertiesByTitle = createSelector(
   (byId) => sortedByTitle(Object.values(byId)),
 );
 
-const searchTextOf = weakMapMemoize(({ name, company }) =>
-  searchable(`${name} ${company ?? ""}`),
-);
+const matching = searchIn(({ name, company }) => `${name} ${company ?? ""}`);
 
 /** The contacts of a role, or of "all", that match a search. */
 export const selectMatchingContacts = createSelector(
   [selectContacts, (_, role) => role, (_, role, query) => query],
   (contacts, role, query) => {
-    const matches = searchMatcher(query);
+    const matches = matching(query);
     return contacts.filter(
       (contact) =>
-        (role === "all" || contact.role === role) &&
-        (!query || matches(searchTextOf(contact))),
+        (role === "all" || contact.role === role) && matches(contact),
     );
   },
   { memoize: lruMemoize },

@@ -62,7 +62,7 @@ export const selectAnswers = createSelector(
     ),
 );
 
-/** Media that name no question, such as a file that was adopted after a crash, belong here. */
+/** Media that name no question belong here. */
 export const GENERAL_QUESTION = "notes";
 
 /** Each question's `{ photo, voice }` lists, newest first. */

@@ -1,9 +1,10 @@
 // Write-only: the app can add a photo to the gallery, and read none.
-import { copyAsync, deleteAsync } from "expo-file-system/legacy";
+import { copyAsync } from "expo-file-system/legacy";
 import {
   requestPermissionsAsync,
   saveToLibraryAsync,
 } from "expo-media-library";
+import { removeFile } from "./mediaFiles";
 
 const WRITE_ONLY = true;
 
@@ -14,8 +15,5 @@ export const mayAddToGallery = async () =>
 export async function setAsideForGallery(uri) {
   const copy = uri.replace(/\.\w+$/, "-copy$&");
   await copyAsync({ from: uri, to: copy });
-  return () =>
-    saveToLibraryAsync(copy).finally(() =>
-      deleteAsync(copy, { idempotent: true }),
-    );
+  return () => saveToLibraryAsync(copy).finally(() => removeFile(copy));
 }
