@@ -1,6 +1,6 @@
-import axe from "axe-core";
 import { generatedUnits } from "../bench/support/largeAccount.js";
 import { newProperty } from "../test/support/edits.js";
+import { seriousViolations } from "./support/axe.js";
 import {
   openCalculation,
   scenarioPage,
@@ -84,16 +84,8 @@ test("the charts are drawn, and axe finds nothing serious", async ({
     4,
   );
   await press(page, "Lower the price");
-  await page.evaluate(axe.source);
-
-  async function seriousViolations() {
-    const { violations } = await page.evaluate(() => window.axe.run());
-    return violations
-      .filter(({ impact }) => ["serious", "critical"].includes(impact))
-      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  }
-  expect(await seriousViolations()).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
   await press(page, /^Breaks even/);
   await expect(button(page, "Close")).toBeVisible();
-  await expect.poll(seriousViolations).toEqual([]);
+  await expect.poll(() => seriousViolations(page)).toEqual([]);
 });

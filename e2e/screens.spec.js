@@ -1,4 +1,4 @@
-import axe from "axe-core";
+import { seriousViolations } from "./support/axe.js";
 import {
   addProperty,
   agree,
@@ -13,16 +13,6 @@ import { tour } from "./support/tour.js";
 import { startViewing, takePhotos } from "./support/viewingSteps.js";
 
 test.use({ permissions: ["camera"], viewport: { width: 320, height: 568 } });
-
-async function seriousViolations(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  return violations
-    .filter(({ impact }) => ["serious", "critical"].includes(impact))
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-    );
-}
 
 test("no screen has a serious accessibility violation", async ({
   page,

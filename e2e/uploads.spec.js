@@ -1,10 +1,10 @@
-import axe from "axe-core";
 import { picture } from "../server/test/support/samples.js";
 import { storedKeys, withStorage } from "../server/test/support/stores.js";
 import {
   describePhoto,
   photoWithPosition,
 } from "../test/support/samplePhotos.js";
+import { seriousViolations } from "./support/axe.js";
 import {
   addProperty,
   agree,
@@ -165,11 +165,7 @@ test("the queue explains each wait and each failure", async ({
   await expect(shown(page, /^Attempt 1 of 10 · next in 0:2\d$/)).toBeVisible();
   await expect(shown(page, "The server could not be reached.")).toBeVisible();
 
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  expect(
-    violations.filter(({ impact }) => ["serious", "critical"].includes(impact)),
-  ).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
 
   await page.unroute("**/media");
   await press(page, "Upload now");

@@ -2,12 +2,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { addressKey, answerId, linkId, positionOf } from "#core";
+import { HOUR } from "../server/time.js";
 import { changing, newContact, newUnit, newViewing } from "./support/edits.js";
 import { startRestorableServer } from "./support/restorableServer.js";
 import { syncAll, twoDevices } from "./support/syncDevices.js";
 import { recordsOnDevice } from "./support/wholeRecords.js";
-
-const HOUR = 3_600_000;
 
 const { transport, close } = await startRestorableServer();
 after(close);

@@ -10,6 +10,7 @@ import { createBlobTransport } from "../app/src/services/api/blobTransport.js";
 import { picture, wavHolding } from "../server/test/support/samples.js";
 import { storedKeys } from "../server/test/support/stores.js";
 import { startTestServer } from "../server/test/support/testServer.js";
+import { HOUR } from "../server/time.js";
 import { fileOnServer } from "./support/fileOnServer.js";
 import {
   LOGIN_PAGE,
@@ -20,7 +21,6 @@ import {
 
 const SEEDS = Number(process.env.CHAOS_SEEDS ?? 10);
 const STEPS = 50;
-const HOUR = 3_600_000;
 
 let server;
 before(async () => (server = await startTestServer()));

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { LIMITS } from "#core";
 import { wavHolding } from "../server/test/support/samples.js";
+import { DAY } from "../server/time.js";
 import {
   never,
   refusing,
@@ -11,8 +12,6 @@ import {
   tinyJpeg,
   until,
 } from "./support/uploadPhone.js";
-
-const DAY = 24 * 60 * 60_000;
 
 const holds = (phone, bytes) =>
   [...phone.files.stored.values()].some((stored) => bytes.equals(stored));

@@ -1,11 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { networkError } from "../app/src/services/api/ApiError.js";
+import { HOUR, MINUTE, SECOND } from "../server/time.js";
 import { never, refusing, startPhone, until } from "./support/uploadPhone.js";
-
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
-const HOUR = 60 * MINUTE;
 
 const serverFault = () => refusing(500, "server_error", "The server failed.");
 

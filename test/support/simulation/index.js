@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { newLogin, registerAccount } from "../device.js";
 import { startRestorableServer } from "../restorableServer.js";
 import { recordsOnDevice, recordsOnServer } from "../wholeRecords.js";
+import { HOUR } from "../../../server/time.js";
 import { createLedger } from "./ledger.js";
 import { createNetwork } from "./network.js";
 import { createPerson } from "./person.js";
@@ -10,7 +11,6 @@ import { Mishap, createPhone } from "./phone.js";
 import { createRandom } from "./random.js";
 
 const STEPS = 120;
-const HOUR = 3_600_000;
 const CLOCK_ERRORS = [0, 5000, HOUR, 400 * 24 * HOUR].flatMap((ms) => [
   ms,
   -ms,
