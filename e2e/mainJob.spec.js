@@ -146,3 +146,17 @@ test("a second tab says why it cannot open, and opens once the first is closed",
   await press(secondTab, "Try again");
   await expect(card(secondTab, "Lindenstraße 12")).toBeVisible();
 });
+
+test("the return key moves the focus before another key can arrive", async ({
+  page,
+}) => {
+  await tryDemo(page);
+  await press(page, "Add property");
+  const focused = await field(page, "Title").evaluate((input) => {
+    input.dispatchEvent(
+      new KeyboardEvent("keydown", { key: "Enter", bubbles: true }),
+    );
+    return document.activeElement.ariaLabel;
+  });
+  expect(focused).toBe("Purchase price");
+});

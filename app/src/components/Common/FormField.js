@@ -1,4 +1,5 @@
 import { useController } from "react-hook-form";
+import { focusField, registerInput } from "./formInputs";
 import { TextField, keypadFor } from "./TextField";
 
 /**
@@ -14,13 +15,16 @@ export function FormField({ form, name, as: Control, next, ...props }) {
   const kind = form.numbers?.[name];
   return (
     <TextField
-      ref={field.ref}
+      ref={(input) => {
+        field.ref(input);
+        registerInput(form, name, input);
+      }}
       {...shared}
       {...(kind && keypadFor(kind))}
       {...(next && {
         enterKeyHint: "next",
         blurOnSubmit: false,
-        onSubmitEditing: () => form.setFocus(next),
+        onSubmitEditing: () => focusField(form, next),
       })}
       onChangeText={field.onChange}
       // Passing through a field is no mistake, so only one that was typed in is checked.

@@ -1,5 +1,6 @@
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
+import { focusField } from "./formInputs";
 import { fromTexts, resolved, toTexts } from "./formValues";
 import { useLeaveGuard } from "./useLeaveGuard";
 
@@ -30,12 +31,11 @@ export function useEditForm({ initial, numbers = {}, validate }) {
 
   return {
     control: form.control,
-    setFocus: form.setFocus,
     numbers,
 
     /** Starts afresh with other values, as after "Save and add next". */
     reopen(values, focusedField) {
-      form.setFocus(focusedField);
+      focusField(form, focusedField);
       opened.current = toTexts(values, numbers);
       form.reset(opened.current, { keepFieldsRef: true });
       allowLeaving(false);
